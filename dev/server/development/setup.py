@@ -1,0 +1,45 @@
+"""Checks the services, then creates, migrates and seeds the development database."""
+
+import sys
+
+import django
+import psycopg
+import redis
+from django.conf import settings
+from django.core.management import call_command
+from django.db import connection
+from psycopg import sql
+
+CONNECT_TIMEOUT_SEC = 5
+
+
+def create_database_if_missing() -> None:
+    parameters = connection.get_connection_params()
+    database_name = parameters["dbname"]
+    parameters |= {"dbname": "postgres", "connect_timeout": CONNECT_TIMEOUT_SEC}
+    with psycopg.connect(**parameters, autocommit=True) as maintenance_connection:
+        query = "SELECT 1 FROM pg_database WHERE datname = %s"
+        if maintenance_connection.execute(query, [database_name]).fetchone() is None:
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            maintenance_connection.execute(statement.format(sql.Identifier(database_name)))
+
+
+def get_first_line(error: Exception) -> str:
+    return str(error).splitlines()[0]
+
+
+def main() -> None:
+    django.setup()
+    try:
+        create_database_if_missing()
+    except psycopg.Error as error:
+        sys.exit(f"Cannot use PostgreSQL at DATABASE_URL: {get_first_line(error)}")
+    try:
+        redis.Redis.from_url(settings.REDIS_URL, socket_connect_timeout=CONNECT_TIMEOUT_SEC).ping()
+    except redis.RedisError as error:
+        sys.exit(f"Cannot use Redis at REDIS_URL: {get_first_line(error)}")
+    call_command("migrate", verbosity=0)
+
+
+if __name__ == "__main__":
+    main()
