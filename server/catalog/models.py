@@ -1,5 +1,6 @@
 import uuid
 
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 
 
@@ -62,6 +63,19 @@ class Lesson(models.Model):
 
     class Meta:
         ordering = ["created_at"]
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(series__isnull=True, part__isnull=True)
+                | models.Q(series__isnull=False, part__isnull=False, part__gte=1),
+                name="series_and_part_together",
+                violation_error_message="Set both a series and a part from 1 up, or neither.",
+            ),
+            models.UniqueConstraint(
+                fields=["series", "part"],
+                name="unique_series_part",
+                violation_error_message="The series already has a lesson with this part number.",
+            ),
+        ]
 
     def __str__(self) -> str:
         return self.title
@@ -80,6 +94,7 @@ class TranscriptLine(models.Model):
 
     class Meta:
         ordering = ["index"]
+        indexes = [GinIndex(fields=["tokens"], name="line_tokens", opclasses=["jsonb_path_ops"])]
         constraints = [
             models.UniqueConstraint(
                 fields=["lesson", "index"],

@@ -61,7 +61,45 @@ TEMPLATES = [
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
 REDIS_URL = env.str("REDIS_URL")
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # redis-py's default socket_timeout equals the layer's 5 s blocking read.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
+    },
+}
+
+CELERY_BROKER_URL = REDIS_URL
+
+# scope: (maximum request count, window in seconds)
+RATE_LIMITS = {
+    "code_resend": (1, 30),
+    "code_per_email": (10, 24 * 3600),
+    "code_per_ip": (30, 3600),
+    "verify_per_ip": (100, 3600),
+}
+TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "config.error_handlers.handle_api_exception",
+    "URL_FORMAT_OVERRIDE": None,
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Siang API",
+    "VERSION": "1.0.0",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "ApiErrorCode": "config.errors.ErrorCode",
+        "Level": "catalog.models.Level",
+        "Tone": "dictionary.models.Tone",
+    },
+}
 
 TIME_ZONE = "UTC"
 

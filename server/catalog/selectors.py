@@ -1,0 +1,86 @@
+"""Read queries over lessons and their lines."""
+
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Max, Min, QuerySet, Window
+from django.db.models.functions import Coalesce
+
+from catalog.models import Lesson, LessonStatus, TranscriptLine
+from dictionary.models import Lemma
+from dictionary.tokens import Token
+
+MAX_EXAMPLE_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Transcript:
+    lesson_id: UUID
+    transcript_version: int
+    lines: list[TranscriptLine]
+    lemmas: list[Lemma]
+
+
+def get_published_lessons() -> QuerySet[Lesson]:
+    return Lesson.objects.filter(status=LessonStatus.PUBLISHED)
+
+
+def get_catalog_lessons() -> QuerySet[Lesson]:
+    """Returns the published lessons, oldest first, with the parts of a series together."""
+    series_key = Coalesce("series_id", "id")
+    return (
+        get_published_lessons()
+        .annotate(
+            # The highest part, not the row count: withdrawing part 2 must not give "Part 3 of 2".
+            part_count=Window(Max("part"), partition_by=series_key),
+            series_created_at=Window(Min("created_at"), partition_by=series_key),
+        )
+        .order_by("series_created_at", series_key, "part")
+    )
+
+
+def collect_lemma_ids(tokens: Iterable[Token]) -> set[str]:
+    return {token["lemma_id"] for token in tokens if token["lemma_id"] is not None}
+
+
+def build_transcript(
+    *, lesson_id: UUID, transcript_version: int, lines: Iterable[TranscriptLine]
+) -> Transcript:
+    """Pairs `lines`, which need not be saved, with the lemmas that their tokens use."""
+    lines = list(lines)
+    lemma_ids = collect_lemma_ids(token for line in lines for token in line.tokens)
+    lemmas = list(Lemma.objects.filter(id__in=lemma_ids).order_by("id"))
+    return Transcript(lesson_id, transcript_version, lines, lemmas)
+
+
+def get_lines_using_lemma(lemma_id: str) -> QuerySet[TranscriptLine]:
+    """Includes the lines of drafts. Uses the GIN index on `tokens`."""
+    return TranscriptLine.objects.filter(tokens__contains=[{"lemma_id": lemma_id}])
+
+
+def get_lessons_using_lemma(lemma_id: str) -> QuerySet[Lesson]:
+    return Lesson.objects.filter(id__in=get_lines_using_lemma(lemma_id).values("lesson_id"))
+
+
+def get_lesson_ids_using_lemmas(lemma_ids: Collection[str]) -> set[UUID]:
+    """Scans every line once, which is faster than an index lookup for each of many lemmas."""
+    lemma_id_set = set(lemma_ids)
+    rows = TranscriptLine.objects.order_by().values_list("lesson_id", "tokens")
+    return {
+        lesson_id
+        for lesson_id, tokens in rows.iterator()
+        if not lemma_id_set.isdisjoint(collect_lemma_ids(tokens))
+    }
+
+
+def get_example_lines(lemma_id: str) -> QuerySet[TranscriptLine]:
+    """Returns the first line that uses the lemma in each of the oldest published lessons."""
+    return (
+        get_lines_using_lemma(lemma_id)
+        .filter(lesson__status=LessonStatus.PUBLISHED)
+        .exclude(english="")
+        .select_related("lesson")
+        .order_by("lesson__created_at", "index")
+        .distinct("lesson__created_at")[:MAX_EXAMPLE_COUNT]
+    )
