@@ -22,6 +22,9 @@ class DictionaryUpdate:
     # Has a key for each lemma ID whose TRANSCRIPT_FIELDS changed. Tokens index these lists.
     previous_meanings: dict[str, list[str]]
 
+    def __str__(self) -> str:
+        return f"{self.created_count:,} lemmas added, {self.updated_count:,} updated"
+
 
 def lock_lemmas() -> None:
     """Block other writers until the transaction ends, so that no concurrent edit is overwritten."""

@@ -1,0 +1,58 @@
+"""Keeps lessons consistent with lemmas that changed."""
+
+from collections.abc import Mapping, Sequence
+
+from django.db import transaction
+
+from catalog.models import TranscriptLine
+from catalog.services import record_lesson_changes
+from dictionary.annotation import romanise_tokens
+from dictionary.lexicon import load_lexicon
+from dictionary.models import Lemma
+
+
+@transaction.atomic
+def apply_lemma_changes(*, previous_meanings: Mapping[str, Sequence[str]]) -> list[str]:
+    """Update the lines and versions of the lessons that use a lemma ID in `previous_meanings`.
+
+    Each token keeps the meaning that it had. Returns a warning for each token whose meaning no
+    longer exists; such a token gets the first meaning.
+    """
+    if not previous_meanings:
+        return []
+    lexicon = load_lexicon()
+    meanings = dict(Lemma.objects.filter(id__in=previous_meanings).values_list("id", "meanings"))
+    lines = [
+        line
+        for line in TranscriptLine.objects.select_related("lesson").iterator()
+        if any(token["lemma_id"] in meanings for token in line.tokens)
+    ]
+    warnings = []
+    for line in lines:
+        warnings += _remap_meaning_indexes(line, previous_meanings, meanings)
+        line.romanisation = romanise_tokens(line.tokens, lexicon)
+    TranscriptLine.objects.bulk_update(lines, ["tokens", "romanisation"], batch_size=500)
+    record_lesson_changes(lesson_ids={line.lesson_id for line in lines})
+    return warnings
+
+
+def _remap_meaning_indexes(
+    line: TranscriptLine,
+    previous_meanings: Mapping[str, Sequence[str]],
+    meanings: Mapping[str, Sequence[str]],
+) -> list[str]:
+    warnings = []
+    for token in line.tokens:
+        lemma_id = token["lemma_id"]
+        if lemma_id not in meanings:
+            continue
+        meaning = previous_meanings[lemma_id][token["meaning_index"]]
+        if meaning in meanings[lemma_id]:
+            token["meaning_index"] = meanings[lemma_id].index(meaning)
+        else:
+            token["meaning_index"] = 0
+            warnings.append(
+                f"{line.lesson.title}, line {line.index + 1}: {token['text']} now means "
+                f'"{meanings[lemma_id][0]}" because "{meaning}" is no longer one of its meanings.'
+            )
+    return warnings

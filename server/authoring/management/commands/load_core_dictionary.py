@@ -1,0 +1,22 @@
+from typing import Any
+
+from django.core.management.base import BaseCommand, CommandError
+from django.db import transaction
+
+from authoring.lemma_changes import apply_lemma_changes
+from dictionary.importing.core import load_core_dictionary
+from dictionary.importing.files import DataFileError
+
+
+class Command(BaseCommand):
+    help = "Loads the core dictionary from content/dictionary. Safe to repeat."
+
+    @transaction.atomic
+    def handle(self, *args: Any, **options: Any) -> None:
+        try:
+            update = load_core_dictionary()
+        except DataFileError as error:
+            raise CommandError(error) from error
+        for warning in apply_lemma_changes(previous_meanings=update.previous_meanings):
+            self.stderr.write(warning, self.style.WARNING)
+        self.stdout.write(f"Core dictionary: {update}.")
