@@ -1,0 +1,94 @@
+"""Rejoins words that a row break or a cue boundary cuts in two."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from authoring.subtitles.cues import Cue, count_non_space_characters
+from dictionary.lexicon import Lexicon
+from dictionary.segmentation import segment_words
+
+THAI_RUN_PATTERN = re.compile(r"[ก-ฮะ-ฺเ-ๅ็-๎]+")
+# The repetition and abbreviation marks belong to the word before them.
+TRAILING_MARK_PATTERN = re.compile(r"(?:ๆ|ฯ(?!ลฯ))+")
+# Auto-captions clear the screen after a timeout, also in the middle of a slowly spoken word.
+MAX_WORD_GAP_MS = 5000
+# With cuts at this share of its row ends, a file was wrapped by a program, not by a person.
+MIN_AUTOMATIC_CUT_SHARE = 0.1
+
+
+@dataclass(frozen=True)
+class WordCut:
+    offset: int
+    prefix: str
+    suffix: str
+
+
+def rejoin_cut_words(cues: list[Cue], lexicon: Lexicon) -> list[Cue]:
+    """Moves the rest of each cut word, and the time it takes, to the row where the word starts."""
+    text, offsets_by_cue = concatenate_rows(cues)
+    row_ends = {offset for offsets in offsets_by_cue for offset in offsets[1:]}
+    cuts = list(find_word_cuts(text, row_ends, lexicon))
+    if len(cuts) < MIN_AUTOMATIC_CUT_SHARE * len(row_ends):
+        cuts = [cut for cut in cuts if is_certain_cut(cut, lexicon)]
+    word_ends = {cut.offset: cut.offset + len(cut.suffix) for cut in cuts}
+
+    joined_cues: list[Cue] = []
+    for cue, offsets in zip(cues, offsets_by_cue, strict=True):
+        new_offsets = [skip_trailing_marks(text, word_ends.get(end, end)) for end in offsets]
+        start_ms = cue.start_ms
+        if joined_cues and new_offsets[0] > offsets[0]:
+            start_ms = get_remainder_start_ms(cue, text[new_offsets[0] : offsets[-1]])
+            joined_cues[-1] = replace(joined_cues[-1], end_ms=start_ms)
+        rows = [text[start:end].strip() for start, end in pairwise(new_offsets)]
+        if any(rows):
+            joined_cues.append(Cue(start_ms, cue.end_ms, tuple(rows)))
+    return joined_cues
+
+
+def concatenate_rows(cues: list[Cue]) -> tuple[str, list[list[int]]]:
+    """Returns the text without breaks, and the offsets of each cue's start and row ends."""
+    text = ""
+    offsets_by_cue = []
+    previous_end_ms = 0
+    for cue in cues:
+        if cue.start_ms - previous_end_ms > MAX_WORD_GAP_MS:
+            text += " "
+        offsets = [len(text)]
+        for row in cue.rows:
+            text += row
+            offsets.append(len(text))
+        offsets_by_cue.append(offsets)
+        previous_end_ms = cue.end_ms
+    return text, offsets_by_cue
+
+
+def find_word_cuts(text: str, row_ends: set[int], lexicon: Lexicon) -> Iterator[WordCut]:
+    for match in THAI_RUN_PATTERN.finditer(text):
+        word_start = match.start()
+        for word in segment_words(match[0], lexicon):
+            for length in range(1, len(word)):
+                if word_start + length in row_ends and lexicon.find_lemma_id(word):
+                    yield WordCut(word_start + length, word[:length], word[length:])
+            word_start += len(word)
+
+
+def is_certain_cut(cut: WordCut, lexicon: Lexicon) -> bool:
+    """Whether a side of `cut` is not a word. Two words may spell a third by chance: ไป / มา."""
+    return not (lexicon.find_lemma_id(cut.prefix) and lexicon.find_lemma_id(cut.suffix))
+
+
+def skip_trailing_marks(text: str, offset: int) -> int:
+    match = TRAILING_MARK_PATTERN.match(text, offset)
+    return match.end() if match and text[offset - 1 : offset].strip() else offset
+
+
+def get_remainder_start_ms(cue: Cue, remainder: str) -> int:
+    """Returns when `remainder`, the end of the text of `cue`, starts to be spoken."""
+    character_count = count_non_space_characters(remainder)
+    word_start_ms = cue.word_start_ms.get(character_count)
+    if word_start_ms is not None and cue.start_ms < word_start_ms < cue.end_ms:
+        return word_start_ms
+    total_count = count_non_space_characters(cue.text)
+    return cue.start_ms + cue.duration_ms * (total_count - character_count) // total_count
