@@ -39,6 +39,7 @@ def main() -> None:
     except redis.RedisError as error:
         sys.exit(f"Cannot use Redis at REDIS_URL: {get_first_line(error)}")
     call_command("migrate", verbosity=0)
+    call_command("seed_database")
 
 
 if __name__ == "__main__":
