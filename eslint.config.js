@@ -1,0 +1,63 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const DOMAINS = [
+  'account',
+  'catalog',
+  'player',
+  'pronunciation',
+  'review',
+  'settings',
+  'subscription',
+  'transcript',
+  'vocab',
+].map((name) => `./src/${name}`);
+const FOUNDATIONS = ['api', 'components', 'device', 'theme'].map((name) => `./src/${name}`);
+
+module.exports = defineConfig([
+  globalIgnores(['artifacts', '**/dist', '**/.expo', 'server/.venv', 'server/staticfiles']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      // TypeScript checks these, and they parse every imported package.
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['**/*.test.*', '**/*.spec.*', 'src/testing/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['index.tsx', 'src/**'],
+    ignores: ['**/*.test.*', 'src/testing/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./index.tsx', './src'], from: ['./dev', './src/testing'] },
+            { target: [...DOMAINS, './src/store'], from: './src/screens' },
+            { target: FOUNDATIONS, from: [...DOMAINS, './src/screens', './src/store'] },
+          ],
+        },
+      ],
+    },
+  },
+]);
