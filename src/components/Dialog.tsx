@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { createThemedStyles, spacing } from '@/theme';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  /** Called for Android Back. */
+  onDismiss: () => void;
+  /** Fields and buttons. */
+  children: ReactNode;
+}
+
+/** A modal dialog, open for as long as it is mounted. */
+export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Card style={styles.card}>
+            <AppText role="heading" variant="sectionTitle">
+              {title}
+            </AppText>
+            <AppText color="textSecondary" style={styles.message}>
+              {message}
+            </AppText>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  card: { width: '100%', maxWidth: 400, padding: spacing.xl },
+  message: { marginBottom: spacing.xs },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { spacing } from '@/theme';
+
+interface EmptyStateProps {
+  icon: IconName;
+  message: string;
+  /** The action: usually one Button. */
+  children?: ReactNode;
+}
+
+/** An empty, offline or error state. It fills its parent and scrolls in a small window. */
+export function EmptyState({ icon, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <IconTile icon={icon} size={72} />
+      <AppText color="textSecondary" align="center" scale={1.12} style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  message: { maxWidth: 320 },
+});

@@ -1,0 +1,4 @@
+/** "1 word", "1,200 words". `noun` must form its plural with -s. */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,6 @@
+export type { ColorName, Colors } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export * from './metrics';
+export { type TextVariant, typography } from './typography';
+export { useColors } from './useColors';
+export { useIsWideWindow } from './useIsWideWindow';
