@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Files } from './files';
+
+const DATA_DIRECTORY = 'data';
+const TEMPORARY_DIRECTORY = 'temporary';
+// expo-document-picker copies a picked file into this cache directory.
+const PICKER_DIRECTORY = 'DocumentPicker';
+
+function writeTemporaryFile(name: string, text: string): File {
+  const file = new File(Paths.cache, TEMPORARY_DIRECTORY, name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+  return file;
+}
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const deviceFiles: Files = {
+  async readText(path) {
+    const file = new File(Paths.document, DATA_DIRECTORY, path);
+    return file.exists ? file.text() : null;
+  },
+
+  async writeText(path, text) {
+    const destination = new File(Paths.document, DATA_DIRECTORY, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await writeTemporaryFile(randomUUID(), text).move(destination, { overwrite: true });
+  },
+
+  async listDirectory(path) {
+    const directory = new Directory(Paths.document, DATA_DIRECTORY, path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  async deleteFile(path) {
+    deleteIfExists(new File(Paths.document, DATA_DIRECTORY, path));
+  },
+
+  async shareFile({ name, mimeType, text }) {
+    await shareAsync(writeTemporaryFile(name, text).uri, { mimeType });
+  },
+
+  async pickFile() {
+    // No type filter: file providers report JSON under several MIME types.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+  },
+
+  async deleteAllFiles() {
+    deleteIfExists(new Directory(Paths.document, DATA_DIRECTORY));
+    deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY));
+    deleteIfExists(new Directory(Paths.cache, PICKER_DIRECTORY));
+  },
+};

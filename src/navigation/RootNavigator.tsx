@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+
+import { linking } from './linking';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { CrashScreen } from '@/screens/CrashScreen';
+import { LessonScreen } from '@/screens/LessonScreen';
+import { useColors } from '@/theme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function useNavigationTheme(): Theme {
+  const { background, border, danger, primary, surface, text } = useColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { background, border, card: surface, notification: danger, primary, text },
+  };
+}
+
+export function RootNavigator(): ReactNode {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} linking={linking}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Lesson" component={LessonScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

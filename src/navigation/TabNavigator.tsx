@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TabParamList } from './routes';
+import { Icon, type IconName } from '@/components/Icon';
+import { playLightHaptic } from '@/device/haptics';
+import { LessonsScreen } from '@/screens/LessonsScreen';
+import { ProfileScreen } from '@/screens/ProfileScreen';
+import { ReviewScreen } from '@/screens/ReviewScreen';
+import { VocabScreen } from '@/screens/VocabScreen';
+import { spacing, typography, useColors } from '@/theme';
+
+const TAB_BAR_HEIGHT = 60;
+
+const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
+  Lessons: { active: 'play-circle', inactive: 'play-circle-outline' },
+  Vocab: { active: 'bookmark', inactive: 'bookmark-outline' },
+  Review: { active: 'albums', inactive: 'albums-outline' },
+  Profile: { active: 'person', inactive: 'person-outline' },
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenListeners={{ tabPress: playLightHaptic }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.badge,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']}
+            size={23}
+            color={focused ? 'text' : 'textMuted'}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Lessons" component={LessonsScreen} />
+      <Tab.Screen name="Vocab" component={VocabScreen} />
+      <Tab.Screen name="Review" component={ReviewScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
