@@ -1,5 +1,6 @@
 """Checks the services, then creates, migrates and seeds the development database."""
 
+import argparse
 import sys
 
 import django
@@ -13,15 +14,26 @@ from psycopg import sql
 CONNECT_TIMEOUT_SEC = 5
 
 
-def create_database_if_missing() -> None:
+def prepare_database(*, should_reset: bool) -> None:
     parameters = connection.get_connection_params()
     database_name = parameters["dbname"]
+    identifier = sql.Identifier(database_name)
     parameters |= {"dbname": "postgres", "connect_timeout": CONNECT_TIMEOUT_SEC}
     with psycopg.connect(**parameters, autocommit=True) as maintenance_connection:
+        if should_reset:
+            statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+            maintenance_connection.execute(statement.format(identifier))
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if maintenance_connection.execute(query, [database_name]).fetchone() is None:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
-            maintenance_connection.execute(statement.format(sql.Identifier(database_name)))
+            maintenance_connection.execute(statement.format(identifier))
+
+
+def prepare_redis(*, should_reset: bool) -> None:
+    client = redis.Redis.from_url(settings.REDIS_URL, socket_connect_timeout=CONNECT_TIMEOUT_SEC)
+    client.ping()
+    if should_reset:
+        client.flushdb()
 
 
 def get_first_line(error: Exception) -> str:
@@ -29,13 +41,18 @@ def get_first_line(error: Exception) -> str:
 
 
 def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--reset", action="store_true", help="first delete the database and empty the Redis index"
+    )
+    should_reset = parser.parse_args().reset
     django.setup()
     try:
-        create_database_if_missing()
+        prepare_database(should_reset=should_reset)
     except psycopg.Error as error:
         sys.exit(f"Cannot use PostgreSQL at DATABASE_URL: {get_first_line(error)}")
     try:
-        redis.Redis.from_url(settings.REDIS_URL, socket_connect_timeout=CONNECT_TIMEOUT_SEC).ping()
+        prepare_redis(should_reset=should_reset)
     except redis.RedisError as error:
         sys.exit(f"Cannot use Redis at REDIS_URL: {get_first_line(error)}")
     call_command("migrate", verbosity=0)

@@ -1,0 +1,28 @@
+import { App } from '@/App';
+import axios from 'axios';
+import { registerRootComponent } from 'expo';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { developmentDependencies } from './dependencies';
+import { switchedHttpAdapter } from './fakes/switchedHttpAdapter';
+import { DevelopmentPanel } from './panel/DevelopmentPanel';
+import { loadSwitches } from './panel/switches';
+
+axios.defaults.adapter = switchedHttpAdapter;
+
+function DevelopmentApp(): ReactNode {
+  const [areSwitchesLoaded, setAreSwitchesLoaded] = useState(false);
+
+  useEffect(() => {
+    void loadSwitches().then(() => setAreSwitchesLoaded(true));
+  }, []);
+
+  if (!areSwitchesLoaded) return null;
+  return (
+    <App dependencies={developmentDependencies}>
+      <DevelopmentPanel />
+    </App>
+  );
+}
+
+registerRootComponent(DevelopmentApp);

@@ -1,0 +1,61 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+
+import { ARTIFACTS_DIRECTORY } from './environment';
+
+const LAYOUT_SETTLE_MS = 400;
+
+/** Window sizes with their safe-area insets. */
+export const DEVICES = {
+  small: { width: 320, height: 568, insets: { top: 20 } },
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  folded: { width: 344, height: 882, insets: { top: 32, bottom: 16 } },
+  unfolded: { width: 690, height: 829, insets: { top: 32, bottom: 16 } },
+  unfoldedLandscape: { width: 829, height: 690, insets: { top: 32, bottom: 16 } },
+  pixelFolded: { width: 411, height: 797, insets: { top: 32, bottom: 16 } },
+  pixelUnfolded: { width: 841, height: 701, insets: { top: 32, bottom: 16 } },
+  iphoneFolded: { width: 466, height: 678, insets: { right: 84, bottom: 20 } },
+  iphoneUnfolded: { width: 951, height: 669, insets: { top: 24, bottom: 20 } },
+  phoneLandscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
+  splitScreen: { width: 320, height: 400, insets: { top: 24 } },
+};
+
+export type DeviceName = keyof typeof DEVICES;
+
+const DEFAULT_DEVICES: DeviceName[] = ['small', 'phone', 'folded', 'unfolded', 'unfoldedLandscape'];
+
+export async function emulateDevice(page: Page, deviceName: DeviceName): Promise<void> {
+  const { width, height, insets } = DEVICES[deviceName];
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top: 0, right: 0, bottom: 0, left: 0, ...insets },
+  });
+  await page.setViewportSize({ width, height });
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+}
+
+/**
+ * Writes the current screen, light and dark on each device, to
+ * artifacts/screenshots/<device>-<scheme>/<name>.png. SCREENSHOT_DEVICES=phone,small limits a run.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  deviceNames = DEFAULT_DEVICES,
+): Promise<void> {
+  const enabledNames: string[] = process.env.SCREENSHOT_DEVICES?.split(',') ?? deviceNames;
+  for (const deviceName of deviceNames.filter((candidate) => enabledNames.includes(candidate))) {
+    await emulateDevice(page, deviceName);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.screenshot({
+        path: path.join(
+          ARTIFACTS_DIRECTORY,
+          `screenshots/${deviceName}-${colorScheme}/${name}.png`,
+        ),
+        style: '[aria-label="Development panel"] { display: none }',
+      });
+    }
+  }
+  await emulateDevice(page, 'phone');
+}

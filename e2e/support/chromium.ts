@@ -1,0 +1,8 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+export function getChromiumOptions(): LaunchOptions {
+  const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+  if (!executablePath) throw new Error('chromium is not on PATH and CHROMIUM_PATH is not set');
+  return { executablePath };
+}
