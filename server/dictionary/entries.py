@@ -12,13 +12,20 @@ SOURCE_CREDITS: dict[str, str] = {
 }
 
 
-def get_senses(lemma: Lemma) -> list[Sense]:
-    own_senses = [
+def get_own_senses(lemma: Lemma) -> list[Sense]:
+    return [
         Sense(pos=pos, meaning=meaning)
         for pos, meaning in zip(lemma.meaning_pos, lemma.meanings, strict=True)
     ]
-    return own_senses + [
-        sense for sense in lemma.further_senses if sense["meaning"] not in lemma.meanings
+
+
+def get_senses(lemma: Lemma) -> list[Sense]:
+    """Return the lemma's own senses, then each further sense that is more than a repetition."""
+    synonyms = {synonym for meaning in lemma.meanings for synonym in _split_synonyms(meaning)}
+    return get_own_senses(lemma) + [
+        sense
+        for sense in lemma.further_senses
+        if _split_synonyms(sense["meaning"])[0] not in synonyms
     ]
 
 
@@ -33,3 +40,7 @@ def get_credit(lemma: Lemma) -> str:
     if lemma.further_senses or lemma.further_classifiers:
         return f"{credit} Further senses: {VOLUBILIS_CREDIT}."
     return credit
+
+
+def _split_synonyms(meaning: str) -> list[str]:
+    return [synonym.removeprefix("to ") for synonym in meaning.split(", ")]

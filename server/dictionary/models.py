@@ -3,6 +3,8 @@ from typing import TypedDict
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
+MAX_HEADWORD_LENGTH = 100
+
 
 class Tone(models.TextChoices):
     MID = "mid"
@@ -30,6 +32,7 @@ class PartOfSpeech(models.TextChoices):
     PREFIX = "prefix"
     SUFFIX = "suffix"
     ABBREVIATION = "abbreviation"
+    UNCLASSIFIED = "word"
 
 
 class LemmaSource(models.TextChoices):
@@ -48,7 +51,7 @@ class Lemma(models.Model):
 
     # Devices store the ID, so it is derived from the spelling and equal in every database.
     id = models.CharField(primary_key=True, max_length=255, editable=False)
-    thai = models.CharField(max_length=100, db_index=True)
+    thai = models.CharField(max_length=MAX_HEADWORD_LENGTH, db_index=True)
     romanisation = models.CharField(max_length=200)
     tones = ArrayField(models.CharField(max_length=7, choices=Tone))
     meanings = ArrayField(models.TextField())

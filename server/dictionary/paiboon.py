@@ -2,7 +2,6 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
 from typing import NamedTuple
 
 from dictionary.models import Tone
@@ -23,9 +22,9 @@ SYLLABLE_PATTERN = re.compile(
     "(?P<other_vowels>[aeiouɔɛəʉ]*)"
     "(?P<final>(?:ng|ch|[kptmnfsl])?)"
 )
-SHORT_VOWELS = set("aeiouɔɛəʉ")
-VOWELS = SHORT_VOWELS | {vowel * 2 for vowel in SHORT_VOWELS} | {"ia", "ʉa", "ua"}
-GLIDE_VOWELS = {
+VOWELS = {
+    *("a", "e", "i", "o", "u", "ɔ", "ɛ", "ə", "ʉ"),
+    *("aa", "ee", "ii", "oo", "uu", "ɔɔ", "ɛɛ", "əə", "ʉʉ", "ia", "ʉa", "ua"),
     *("ai", "aai", "ɔi", "ɔɔi", "oi", "ooi", "ui", "uui", "uai", "əi", "əəi", "ʉai"),
     *("ao", "aao", "iu", "eo", "eeo", "ɛo", "ɛɛo", "əəo", "iao"),
 }
@@ -42,11 +41,14 @@ class Syllable(NamedTuple):
     tone: Tone
 
 
+Reading = tuple[Syllable, ...]
+
+
 def parse_syllable(text: str) -> Syllable:
     match = SYLLABLE_PATTERN.fullmatch(unicodedata.normalize("NFD", text))
     if match:
         vowel = match["first_vowel"] + match["other_vowels"]
-        if vowel in VOWELS or vowel in GLIDE_VOWELS:
+        if vowel in VOWELS:
             return Syllable(match["initial"], vowel, match["final"], TONES_BY_MARK[match["mark"]])
     raise RomanisationError(
         f"{text!r} is not a Paiboon syllable. Put a hyphen between syllables and the tone mark "
@@ -54,14 +56,14 @@ def parse_syllable(text: str) -> Syllable:
     )
 
 
-def parse_romanisation(romanisation: str) -> tuple[Syllable, ...]:
+def parse_romanisation(romanisation: str) -> Reading:
     return tuple(parse_syllable(text) for text in re.split("[- ]", romanisation))
 
 
-def format_romanisation(syllables: Iterable[Syllable]) -> str:
+def format_romanisation(reading: Reading) -> str:
     text = "-".join(
         f"{initial}{vowel[0]}{TONE_MARKS[tone]}{vowel[1:]}{final}"
-        for initial, vowel, final, tone in syllables
+        for initial, vowel, final, tone in reading
     )
     return unicodedata.normalize("NFC", text)
 

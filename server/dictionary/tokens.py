@@ -14,7 +14,7 @@ class Token(TypedDict):
     # The index into Lemma.meanings of the meaning that fits the line.
     meaning_index: int
     is_name: bool
-    # An editor chose this token's boundaries and reading.
+    # An editor chose this token's lemma and meaning.
     is_confirmed: NotRequired[bool]
     # The pronunciation that an editor confirmed for a name.
     romanisation: NotRequired[str]

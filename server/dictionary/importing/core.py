@@ -6,13 +6,9 @@ from pathlib import Path
 from django.conf import settings
 from django.db import transaction
 
+from dictionary.entries import get_own_senses
 from dictionary.importing.files import DataFileError, read_lines
-from dictionary.importing.storage import (
-    IMPORT_ONLY_FIELDS,
-    DictionaryUpdate,
-    lock_lemmas,
-    store_lemmas,
-)
+from dictionary.importing.storage import DictionaryUpdate, lock_lemmas, store_lemmas
 from dictionary.lemma_ids import build_lemma_id
 from dictionary.models import Lemma, LemmaSource, PartOfSpeech, Sense
 from dictionary.normalisation import normalise_headword
@@ -34,10 +30,19 @@ def load_core_dictionary() -> DictionaryUpdate:
         if stored_lemma := stored_lemmas.get(lemma.id):
             if stored_lemma.source == LemmaSource.EDITOR:
                 continue
-            for field in IMPORT_ONLY_FIELDS:
-                setattr(lemma, field, getattr(stored_lemma, field))
+            _copy_imported_data(stored_lemma, lemma)
         lemmas.append(lemma)
     return store_lemmas(lemmas, stored_lemmas)
+
+
+def _copy_imported_data(stored_lemma: Lemma, core_lemma: Lemma) -> None:
+    if stored_lemma.source == LemmaSource.IMPORTED:
+        core_lemma.further_senses = get_own_senses(stored_lemma) + stored_lemma.further_senses
+        core_lemma.further_classifiers = stored_lemma.classifiers
+    else:
+        core_lemma.further_senses = stored_lemma.further_senses
+        core_lemma.further_classifiers = stored_lemma.further_classifiers
+    core_lemma.is_in_wiktionary = stored_lemma.is_in_wiktionary
 
 
 def read_core_lemmas(directory: Path) -> list[Lemma]:

@@ -8,8 +8,14 @@ from dictionary.models import Lemma
 
 BATCH_SIZE = 2000
 TRANSCRIPT_FIELDS = ["thai", "romanisation", "tones", "meanings", "meaning_pos"]
-IMPORT_ONLY_FIELDS = ["further_senses", "further_classifiers", "is_in_wiktionary"]
-STORED_FIELDS = [*TRANSCRIPT_FIELDS, "classifiers", "source", *IMPORT_ONLY_FIELDS]
+STORED_FIELDS = [
+    *TRANSCRIPT_FIELDS,
+    "classifiers",
+    "source",
+    "further_senses",
+    "further_classifiers",
+    "is_in_wiktionary",
+]
 
 get_transcript_values = attrgetter(*TRANSCRIPT_FIELDS)
 get_stored_values = attrgetter(*STORED_FIELDS)
