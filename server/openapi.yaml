@@ -80,6 +80,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
         '415':
           content:
             application/json:
@@ -149,6 +155,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
         '415':
           content:
             application/json:
@@ -202,6 +214,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -234,6 +252,14 @@ paths:
                 items:
                   $ref: '#/components/schemas/Lesson'
           description: ''
+        '304':
+          description: No response body
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
   /lessons/{id}/transcript:
     get:
       operationId: getTranscript
@@ -256,7 +282,15 @@ paths:
               schema:
                 $ref: '#/components/schemas/Transcript'
           description: ''
+        '304':
+          description: No response body
         '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
           content:
             application/json:
               schema:
@@ -401,7 +435,6 @@ components:
           type: array
           items:
             type: string
-          readOnly: true
           description: The part of speech of each meaning.
       required:
       - id

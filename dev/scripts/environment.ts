@@ -14,6 +14,7 @@ const DEFAULT_ENVIRONMENT = {
   SMTP_PORT: '8025',
   SECRET_KEY: 'development-secret-key',
   ALLOWED_HOSTS: '*',
+  SUPPORT_EMAIL: 'support@siang.example',
   DJANGO_SETTINGS_MODULE: 'development.settings',
   PYTHONUNBUFFERED: '1',
 };

@@ -32,11 +32,9 @@ def send_code(*, email: str, client_address: str) -> None:
     SignInCode(
         email=email, code_hash=compute_keyed_hash(code, salt=email), expires_at=expires_at
     ).save()
-    # `argsrepr` keeps the address and the code out of the worker's log.
-    task = send_code_email.signature((email, code, CODE_LIFETIME_MINUTES), argsrepr="(redacted)")
     # Queued before the commit, so that a broker failure keeps the previous code and rate limits.
     try:
-        task.apply_async(expires=expires_at)
+        send_code_email.apply_async((email, code, CODE_LIFETIME_MINUTES), expires=expires_at)
     except OperationalError as error:
         logger.error("send_code_email was not queued: %s", error)
         raise MailQueueError from error
@@ -57,4 +55,6 @@ def consume_code(*, email: str, code: str, client_address: str) -> None:
             return
         stored_code.failed_attempt_count += 1
         stored_code.save()
+    if stored_code.failed_attempt_count == MAX_FAILED_ATTEMPT_COUNT:
+        raise TooManyAttemptsError
     raise WrongCodeError

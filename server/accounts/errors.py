@@ -30,10 +30,8 @@ class MailQueueError(ApiError):
 def format_duration(duration_sec: int) -> str:
     if duration_sec < 60:
         count, unit = duration_sec, "second"
-    elif duration_sec <= 3600:
-        count, unit = math.ceil(duration_sec / 60), "minute"
     else:
-        count, unit = math.ceil(duration_sec / 3600), "hour"
+        count, unit = math.ceil(duration_sec / 60), "minute"
     return f"{count} {unit}{pluralize(count)}"
 
 

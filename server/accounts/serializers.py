@@ -5,11 +5,13 @@ from accounts.codes import CODE_LENGTH
 from accounts.models import Account
 
 
-class CodeRequestSerializer(serializers.Serializer[None]):
-    email = serializers.EmailField(max_length=254)
+class LowercaseEmailField(serializers.EmailField):
+    def to_internal_value(self, data: str) -> str:
+        return super().to_internal_value(data).lower()
 
-    def validate_email(self, email: str) -> str:
-        return email.lower()
+
+class CodeRequestSerializer(serializers.Serializer[None]):
+    email = LowercaseEmailField(max_length=254)
 
 
 class CodeSentSerializer(serializers.Serializer[dict[str, int]]):

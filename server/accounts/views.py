@@ -24,7 +24,7 @@ class SignInViewSet(ViewSet):
     @extend_schema(
         operation_id="sendCode",
         request=CodeRequestSerializer,
-        responses={202: CodeSentSerializer, **describe_errors(400, 415, 429, 503)},
+        responses={202: CodeSentSerializer, **describe_errors(400, 413, 415, 429, 503)},
     )
     def send_code(self, request: Request) -> Response:
         """Emails a six-digit code. The reply is the same with or without an account."""
@@ -38,7 +38,7 @@ class SignInViewSet(ViewSet):
     @extend_schema(
         operation_id="verifyCode",
         request=VerifyRequestSerializer,
-        responses={200: SessionSerializer, **describe_errors(400, 415, 429, 503)},
+        responses={200: SessionSerializer, **describe_errors(400, 413, 415, 429, 503)},
     )
     def verify_code(self, request: Request) -> Response:
         """Exchanges a code for a token, creating the account on the first sign-in."""

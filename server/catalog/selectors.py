@@ -4,14 +4,17 @@ from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db import connection
 from django.db.models import Max, Min, QuerySet, Window
-from django.db.models.functions import Coalesce
+from django.db.models.functions import Abs, Coalesce, Length
 
 from catalog.models import Lesson, LessonStatus, TranscriptLine
 from dictionary.models import Lemma
 from dictionary.tokens import Token
 
 MAX_EXAMPLE_COUNT = 3
+MAX_EXAMPLE_CANDIDATE_COUNT = 12
+PREFERRED_EXAMPLE_LENGTH = 25
 
 
 @dataclass(frozen=True)
@@ -38,6 +41,25 @@ def get_catalog_lessons() -> QuerySet[Lesson]:
         )
         .order_by("series_created_at", series_key, "part")
     )
+
+
+def get_catalog_checksum() -> str:
+    """Returns a value that changes with any column of any published lesson."""
+    # The ORM has no expression for a whole row.
+    query = """
+        SELECT md5(coalesce(string_agg(lesson::text, '' ORDER BY id), ''))
+        FROM catalog_lesson AS lesson
+        WHERE status = %s
+    """
+    with connection.cursor() as cursor:
+        cursor.execute(query, [LessonStatus.PUBLISHED.value])
+        return str(cursor.fetchone()[0])
+
+
+def get_published_version(lesson_id: UUID) -> int | None:
+    """Returns the lesson's `transcript_version`, or None if the lesson is not published."""
+    lessons = get_published_lessons().filter(id=lesson_id)
+    return lessons.values_list("transcript_version", flat=True).first()
 
 
 def collect_lemma_ids(tokens: Iterable[Token]) -> set[str]:
@@ -74,13 +96,14 @@ def get_lesson_ids_using_lemmas(lemma_ids: Collection[str]) -> set[UUID]:
     }
 
 
-def get_example_lines(lemma_id: str) -> QuerySet[TranscriptLine]:
-    """Returns the first line that uses the lemma in each of the oldest published lessons."""
-    return (
+def get_example_lines(lemma_id: str) -> list[TranscriptLine]:
+    """Returns distinct translated lines of published lessons, preferring one short sentence."""
+    candidate_lines = (
         get_lines_using_lemma(lemma_id)
         .filter(lesson__status=LessonStatus.PUBLISHED)
         .exclude(english="")
         .select_related("lesson")
-        .order_by("lesson__created_at", "index")
-        .distinct("lesson__created_at")[:MAX_EXAMPLE_COUNT]
+        .order_by(Abs(Length("thai") - PREFERRED_EXAMPLE_LENGTH), "id")
     )
+    lines_by_text = {line.thai: line for line in candidate_lines[:MAX_EXAMPLE_CANDIDATE_COUNT]}
+    return list(lines_by_text.values())[:MAX_EXAMPLE_COUNT]

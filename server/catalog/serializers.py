@@ -1,10 +1,9 @@
 from django.db.models import QuerySet
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from catalog.models import Lesson, Level, TranscriptLine
 from catalog.selectors import Transcript
-from dictionary.models import Lemma, Tone
+from dictionary.models import Lemma, Sense, Tone
 from dictionary.tokens import Token
 
 
@@ -58,13 +57,11 @@ class LemmaSerializer(serializers.Serializer[Lemma]):
     )
     pos = serializers.CharField(help_text="The part of speech of the first meaning.")
     meanings = serializers.ListField(child=serializers.CharField())
-    meaningPos = serializers.SerializerMethodField(
-        "get_meaning_pos", help_text="The part of speech of each meaning."
+    meaningPos = serializers.ListField(
+        source="meaning_pos",
+        child=serializers.CharField(),
+        help_text="The part of speech of each meaning.",
     )
-
-    @extend_schema_field(serializers.ListField(child=serializers.CharField()))
-    def get_meaning_pos(self, lemma: Lemma) -> list[str]:
-        return [lemma.pos] * len(lemma.meanings)
 
 
 class TranscriptSerializer(serializers.Serializer[Transcript]):
@@ -78,7 +75,7 @@ class DictionaryQuerySerializer(serializers.Serializer[None]):
     lemmaId = serializers.CharField(source="lemma_id", max_length=255, trim_whitespace=False)
 
 
-class DictionarySenseSerializer(serializers.Serializer[object]):
+class DictionarySenseSerializer(serializers.Serializer[Sense]):
     pos = serializers.CharField()
     meaning = serializers.CharField()
 
@@ -91,7 +88,7 @@ class DictionaryExampleSerializer(serializers.Serializer[TranscriptLine]):
     english = serializers.CharField()
 
 
-class DictionaryEntrySerializer(serializers.Serializer[object]):
+class DictionaryEntrySerializer(serializers.Serializer[dict[str, object]]):
     lemmaId = serializers.CharField(source="lemma_id")
     senses = DictionarySenseSerializer(many=True)
     classifiers = serializers.ListField(child=serializers.CharField())

@@ -1,61 +1,97 @@
+import mimetypes
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
+from django.core.files.storage import default_storage
+from django.http import Http404, HttpRequest, HttpResponse
+from django.views.decorators.cache import cache_control
+from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import ViewSet
 
 from catalog import selectors
+from catalog.models import TranscriptLine
+from catalog.response_cache import get_cached_response
 from catalog.serializers import (
     DictionaryEntrySerializer,
     DictionaryQuerySerializer,
     LessonSerializer,
     TranscriptSerializer,
 )
-from config.errors import ApiErrorSerializer
+from config.errors import describe_errors
+from dictionary import entries
 from dictionary.models import Lemma
+
+COVER_MAX_AGE_SEC = 365 * 24 * 3600
 
 
 class LessonViewSet(ViewSet):
-    @extend_schema(operation_id="listLessons", responses=LessonSerializer(many=True))
-    def list(self, request: Request) -> Response:
+    @extend_schema(
+        operation_id="listLessons",
+        responses={200: LessonSerializer(many=True), 304: None, **describe_errors(503)},
+    )
+    def list(self, request: Request) -> HttpResponse:
         """The published lessons."""
-        lessons = selectors.get_catalog_lessons()
-        return Response(LessonSerializer(lessons, many=True, context={"request": request}).data)
+
+        def load_data() -> object:
+            lessons = selectors.get_catalog_lessons()
+            return LessonSerializer(lessons, many=True, context={"request": request}).data
+
+        # Cover URLs are absolute, so the body depends on the request's origin.
+        cache_key = f"lessons:{request.build_absolute_uri('/')}:{selectors.get_catalog_checksum()}"
+        return get_cached_response(request, cache_key=cache_key, load_data=load_data)
 
     @extend_schema(
-        operation_id="getTranscript", responses={200: TranscriptSerializer, 404: ApiErrorSerializer}
+        operation_id="getTranscript",
+        responses={200: TranscriptSerializer, 304: None, **describe_errors(404, 503)},
     )
-    def retrieve_transcript(self, request: Request, id: UUID) -> Response:
+    def retrieve_transcript(self, request: Request, id: UUID) -> HttpResponse:
         """The lines of a published lesson and the lemmas that they use."""
-        lesson = get_object_or_404(selectors.get_published_lessons(), id=id)
-        transcript = selectors.build_transcript(
-            lesson_id=id, transcript_version=lesson.transcript_version, lines=lesson.lines.all()
-        )
-        return Response(TranscriptSerializer(transcript).data)
+        version = selectors.get_published_version(id)
+        if version is None:
+            raise NotFound("No published lesson has this ID.")
+
+        def load_data() -> object:
+            lines = TranscriptLine.objects.filter(lesson_id=id)
+            transcript = selectors.build_transcript(
+                lesson_id=id, transcript_version=version, lines=lines
+            )
+            return TranscriptSerializer(transcript).data
+
+        cache_key = f"transcript:{id}:{version}"
+        return get_cached_response(request, cache_key=cache_key, load_data=load_data)
 
 
 class DictionaryViewSet(ViewSet):
     @extend_schema(
         operation_id="getDictionaryEntry",
         parameters=[DictionaryQuerySerializer],
-        responses={
-            200: DictionaryEntrySerializer,
-            400: ApiErrorSerializer,
-            404: ApiErrorSerializer,
-        },
+        responses={200: DictionaryEntrySerializer, **describe_errors(400, 404, 503)},
     )
     def retrieve(self, request: Request) -> Response:
         """Every sense of a lemma, with example lines from published lessons."""
         query = DictionaryQuerySerializer(data=request.query_params)
         query.is_valid(raise_exception=True)
-        lemma = get_object_or_404(Lemma, id=query.validated_data["lemma_id"])
-        entry = {
+        lemma = Lemma.objects.filter(id=query.validated_data["lemma_id"]).first()
+        if lemma is None:
+            raise NotFound("No lemma has this ID.")
+        entry: dict[str, object] = {
             "lemma_id": lemma.id,
-            "senses": [{"pos": lemma.pos, "meaning": meaning} for meaning in lemma.meanings],
-            "classifiers": lemma.classifiers,
+            "senses": entries.get_senses(lemma),
+            "classifiers": entries.get_classifiers(lemma),
             "examples": selectors.get_example_lines(lemma.id),
-            "credit": lemma.get_source_display(),
+            "credit": entries.get_credit(lemma),
         }
         return Response(DictionaryEntrySerializer(entry).data)
+
+
+@require_safe
+@cache_control(public=True, max_age=COVER_MAX_AGE_SEC, immutable=True)
+def serve_cover(request: HttpRequest, file_name: str) -> HttpResponse:
+    if not default_storage.exists(file_name):
+        raise Http404
+    content_type, _ = mimetypes.guess_type(file_name)
+    with default_storage.open(file_name) as cover_file:
+        return HttpResponse(cover_file.read(), content_type=content_type)

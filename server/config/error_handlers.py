@@ -1,9 +1,11 @@
-"""Converts the exceptions of API views to the shape in config.errors."""
+"""Converts exceptions, inside and outside API views, to the shape in config.errors."""
 
 import logging
 from typing import Any
 
 from django.db import InterfaceError, OperationalError
+from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.template.loader import render_to_string
 from rest_framework import status
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
@@ -45,3 +47,28 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
         code = ERROR_CODES_BY_STATUS.get(response.status_code, ErrorCode.INVALID_REQUEST)
     response.data = {"code": code, "message": format_message(response.data)}
     return response
+
+
+def render_error(
+    request: HttpRequest, *, status_code: int, code: ErrorCode, message: str
+) -> HttpResponse:
+    """Returns a page to a browser and JSON to every other client."""
+    if "text/html" in request.headers.get("Accept", ""):
+        page = render_to_string("pages/error.html", {"status": status_code, "message": message})
+        return HttpResponse(page, status=status_code)
+    return JsonResponse({"code": code, "message": message}, status=status_code)
+
+
+def handle_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
+    message = "The request is not valid."
+    return render_error(request, status_code=400, code=ErrorCode.INVALID_REQUEST, message=message)
+
+
+def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:
+    message = "There is nothing at this address."
+    return render_error(request, status_code=404, code=ErrorCode.NOT_FOUND, message=message)
+
+
+def handle_server_error(request: HttpRequest) -> HttpResponse:
+    message = "Something went wrong on our side."
+    return render_error(request, status_code=500, code=ErrorCode.SERVER_ERROR, message=message)

@@ -3,6 +3,7 @@
 from pathlib import Path
 
 import environ
+from celery.schedules import crontab
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -26,6 +27,7 @@ INSTALLED_APPS = [
     "rest_framework.authtoken",
     "drf_spectacular",
     "accounts",
+    "pages",
     "dictionary",
     "catalog",
     "authoring",
@@ -59,35 +61,78 @@ TEMPLATES = [
     },
 ]
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES = {"default": env.db_url("DATABASE_URL") | {"CONN_HEALTH_CHECKS": True}}
+# ASGI gives each request a thread, and without a pool each thread opens a connection.
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": 10,
+    "timeout": 5,
+    # Caps the pool's exponential backoff, so that it reconnects promptly after a long outage.
+    "reconnect_timeout": 5,
+}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL = env.str("REDIS_URL")
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # redis-py's default socket_timeout equals the layer's 5 s blocking read.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
+        # redis-py's defaults would time out the layer's 5 s blocking read, and refuse more than
+        # 100 sockets that connect at once.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 500}]},
     },
 }
 
 CELERY_BROKER_URL = REDIS_URL
+# A request that queues a task must fail within the app's 10 s timeout when Redis is down.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BEAT_SCHEDULE = {
+    "check_videos": {"task": "catalog.tasks.check_videos", "schedule": crontab(hour=3, minute=0)},
+    "delete_expired_records": {
+        "task": "accounts.tasks.delete_expired_records",
+        "schedule": crontab(minute="*/15"),
+    },
+}
+YOUTUBE_OEMBED_URL = "https://www.youtube.com/oembed"
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
+DEFAULT_FROM_EMAIL = f"Siang <{SUPPORT_EMAIL}>"
 
 # scope: (maximum request count, window in seconds)
 RATE_LIMITS = {
     "code_resend": (1, 30),
-    "code_per_email": (10, 24 * 3600),
+    "code_per_email": (5, 3600),
     "code_per_ip": (30, 3600),
     "verify_per_ip": (100, 3600),
 }
+
+# Clients can forge X-Forwarded-* headers, so they are ignored until a proxy is declared.
 TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 3600
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SESSION_COOKIE_SECURE = True
+CSRF_COOKIE_SECURE = True
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["config.parsers.SizeLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "config.error_handlers.handle_api_exception",
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,
 }
 SPECTACULAR_SETTINGS = {
@@ -104,7 +149,28 @@ SPECTACULAR_SETTINGS = {
 TIME_ZONE = "UTC"
 
 STATIC_URL = "static/"
-STATIC_ROOT = BASE_DIR / "staticfiles"
+STATIC_ROOT: Path | None = BASE_DIR / "staticfiles"
 MEDIA_URL = "media/"
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "media")))
 CONTENT_DIR = BASE_DIR / "content"
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "filters": {"lemma_id": {"()": "config.log_filters.LemmaIdFilter"}},
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(message)s"}},
+    "handlers": {
+        "console": {
+            "class": "logging.StreamHandler",
+            "filters": ["lemma_id"],
+            "formatter": "default",
+        },
+    },
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    # Replaces Django's own handlers, so that every record passes the filter.
+    "loggers": {"django": {"level": "INFO"}},
+}
