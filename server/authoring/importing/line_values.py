@@ -19,14 +19,9 @@ def shift_lines(lines: list[LineSnapshot], offset_ms: int) -> list[LineSnapshot]
 
 
 def copy_timing(sources: list[LineSnapshot], targets: list[LineSnapshot]) -> list[LineSnapshot]:
-    """Returns `targets` with the times of `sources`, or scaled to their span."""
+    """Returns `targets` scaled to the time span of `sources`."""
     if not sources or not targets:
         return targets
-    if len(sources) == len(targets):
-        return [
-            replace(target, start_ms=source.start_ms, end_ms=source.end_ms)
-            for source, target in zip(sources, targets, strict=True)
-        ]
     source_span_ms = sources[-1].end_ms - sources[0].start_ms
     target_span_ms = targets[-1].end_ms - targets[0].start_ms
 
@@ -44,13 +39,11 @@ def copy_english(sources: list[LineSnapshot], targets: list[LineSnapshot]) -> li
     """Returns `targets` with the English of `sources`."""
     if not sources or not targets:
         return targets
-    translations = [source.english for source in sources]
-    if len(sources) != len(targets):
-        thai_cues = [build_cue(target, target.thai) for target in targets]
-        english_cues = [
-            build_cue(line, line.english) for line in copy_timing(targets, sources) if line.english
-        ]
-        translations = align_translations(thai_cues, english_cues).translations
+    thai_cues = [build_cue(target, target.thai) for target in targets]
+    english_cues = [
+        build_cue(line, line.english) for line in copy_timing(targets, sources) if line.english
+    ]
+    translations = align_translations(thai_cues, english_cues).translations
     return [
         replace(target, english=english)
         for target, english in zip(targets, translations, strict=True)

@@ -7,7 +7,6 @@ import if it changed in the file, and otherwise stays as the editor left it.
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from itertools import pairwise
-from operator import attrgetter
 from statistics import mode
 
 from authoring.importing.line_values import (
@@ -20,14 +19,27 @@ from authoring.importing.line_values import (
 from authoring.importing.matching import match_boundaries
 from authoring.importing.snapshots import LineSnapshot
 from authoring.subtitles.cues import build_warnings
+from dictionary.tokens import Token
 
 Lines = list[LineSnapshot]
-Aspect = Callable[[LineSnapshot], object]
+Selector = Callable[[Lines], object]
 
-THAI: Aspect = attrgetter("thai")
-WORDS: Aspect = attrgetter("thai", "tokens")
-TIMING: Aspect = attrgetter("start_ms", "end_ms")
-ENGLISH: Aspect = attrgetter("english")
+
+def get_thai(lines: Lines) -> str:
+    """Ignores spaces and line breaks, which do not change what is said."""
+    return "".join(line.thai for line in lines).replace(" ", "")
+
+
+def get_tokens(lines: Lines) -> list[list[Token]]:
+    return [line.tokens for line in lines]
+
+
+def get_timing(lines: Lines) -> list[tuple[int, int]]:
+    return [(line.start_ms, line.end_ms) for line in lines]
+
+
+def get_english(lines: Lines) -> list[str]:
+    return [line.english for line in lines if line.english]
 
 
 @dataclass(frozen=True)
@@ -38,18 +50,12 @@ class LineGroup:
     current: Lines
     incoming: Lines
 
-    def is_edited(self, aspect: Aspect) -> bool:
-        return has_difference(self.base, self.current, aspect)
+    def is_edited(self, get_value: Selector) -> bool:
+        return get_value(self.current) != get_value(self.base)
 
-    def is_outdated(self, aspect: Aspect) -> bool:
-        """Whether the file changed `aspect` to a value that the lesson does not have."""
-        return all(
-            has_difference(lines, self.incoming, aspect) for lines in (self.base, self.current)
-        )
-
-
-def has_difference(first_lines: Lines, second_lines: Lines, aspect: Aspect) -> bool:
-    return list(map(aspect, first_lines)) != list(map(aspect, second_lines))
+    def is_outdated(self, get_value: Selector) -> bool:
+        """Whether the file changed to a value that the lesson does not have yet."""
+        return get_value(self.incoming) not in (get_value(self.base), get_value(self.current))
 
 
 def merge_lines(*, base: Lines, current: Lines, incoming: Lines) -> tuple[Lines, list[str]]:
@@ -100,7 +106,9 @@ def get_editor_offset_ms(groups: list[LineGroup]) -> int:
     It is 0 if the file was retimed, because that replaces the shift.
     """
     offsets_ms = [
-        0 if group.is_outdated(TIMING) else group.current[0].start_ms - group.incoming[0].start_ms
+        0
+        if group.is_outdated(get_timing)
+        else group.current[0].start_ms - group.incoming[0].start_ms
         for group in groups
         if group.current and group.incoming
     ]
@@ -109,15 +117,15 @@ def get_editor_offset_ms(groups: list[LineGroup]) -> int:
 
 def merge_group(group: LineGroup) -> Lines:
     # Words that the editor has not corrected come from the new import and its newer dictionary.
-    has_word_corrections = group.is_edited(WORDS) and not group.is_outdated(THAI)
+    has_word_corrections = group.is_edited(get_tokens) and not group.is_outdated(get_thai)
     lines = group.current if has_word_corrections else group.incoming
-    lines = copy_timing(group.incoming if group.is_outdated(TIMING) else group.current, lines)
-    return copy_english(group.incoming if group.is_outdated(ENGLISH) else group.current, lines)
+    lines = copy_timing(group.incoming if group.is_outdated(get_timing) else group.current, lines)
+    return copy_english(group.incoming if group.is_outdated(get_english) else group.current, lines)
 
 
 def has_conflict(group: LineGroup) -> bool:
     return (
-        (group.is_edited(WORDS) and group.is_outdated(THAI))
-        or (group.is_edited(TIMING) and group.is_outdated(TIMING))
-        or (group.is_edited(ENGLISH) and group.is_outdated(ENGLISH))
+        (group.is_edited(get_tokens) and group.is_outdated(get_thai))
+        or (group.is_edited(get_timing) and group.is_outdated(get_timing))
+        or (group.is_edited(get_english) and group.is_outdated(get_english))
     )

@@ -16,10 +16,10 @@ from authoring.importing.snapshots import (
 )
 from authoring.lines import build_line
 from authoring.subtitles.reading import SubtitleFile
-from authoring.subtitles.transcript import read_transcript
+from authoring.subtitles.transcript import SubtitleLine, read_transcript
 from catalog.models import Lesson
 from catalog.services import record_lesson_changes
-from dictionary.lexicon import load_lexicon
+from dictionary.lexicon import Lexicon, load_lexicon
 
 
 @dataclass(frozen=True)
@@ -32,17 +32,19 @@ class ImportResult:
 def create_lesson(
     *, lesson: Lesson, thai_file: SubtitleFile, english_file: SubtitleFile | None = None
 ) -> ImportResult:
-    """Saves the new `lesson` with its lines. `duration_sec` defaults to the end of the last line.
+    """Saves the new `lesson` with its lines. `duration_sec` defaults to the end of the last cue.
 
     Raises SubtitleError for a file and ValidationError for a field of `lesson`.
     """
-    lines, warnings = read_annotated_lines(lesson, thai_file, english_file)
-    lesson.duration_sec = lesson.duration_sec or get_duration_sec(lines)
+    lexicon = load_lexicon()
+    transcript = read_transcript(thai_file, english_file, lexicon)
+    lines = annotate_lines(lesson, transcript.lines, lexicon)
+    lesson.duration_sec = lesson.duration_sec or transcript.duration_sec
     lesson.full_clean()
     lesson.save()
     store_current_lines(lesson, lines)
     store_imported_lines(lesson, lines)
-    return ImportResult(lesson, warnings)
+    return ImportResult(lesson, transcript.warnings)
 
 
 @transaction.atomic
@@ -50,7 +52,9 @@ def reimport_lesson(
     *, lesson: Lesson, thai_file: SubtitleFile, english_file: SubtitleFile | None = None
 ) -> ImportResult:
     """Applies what changed in the files since the last import. Raises SubtitleError."""
-    incoming, file_warnings = read_annotated_lines(lesson, thai_file, english_file)
+    lexicon = load_lexicon()
+    transcript = read_transcript(thai_file, english_file, lexicon)
+    incoming = annotate_lines(lesson, transcript.lines, lexicon)
     stored_lesson = Lesson.objects.select_for_update().get(id=lesson.id)
     base, current = load_imported_lines(lesson), load_current_lines(lesson)
     if not any(line.english for line in incoming):
@@ -61,26 +65,22 @@ def reimport_lesson(
         store_imported_lines(lesson, incoming)
     if lines != current:
         store_current_lines(lesson, lines)
-        # Any other duration was entered by an editor.
-        if stored_lesson.duration_sec in (get_duration_sec(base), get_duration_sec(current)):
-            stored_lesson.duration_sec = get_duration_sec(lines)
+        # A duration past the previous lines is the video's own, unless the new cues exceed it.
+        if stored_lesson.duration_sec <= max(get_duration_sec(base), transcript.duration_sec):
+            stored_lesson.duration_sec = transcript.duration_sec
             stored_lesson.save(update_fields=["duration_sec"])
         record_lesson_changes(lesson_ids=[lesson.id])
         lesson.refresh_from_db(fields=["duration_sec", "transcript_version"])
-    return ImportResult(lesson, file_warnings + merge_warnings)
+    return ImportResult(lesson, transcript.warnings + merge_warnings)
 
 
-def read_annotated_lines(
-    lesson: Lesson, thai_file: SubtitleFile, english_file: SubtitleFile | None
-) -> tuple[list[LineSnapshot], list[str]]:
-    """Returns the lines and the warnings of the files."""
-    lexicon = load_lexicon()
-    transcript = read_transcript(thai_file, english_file, lexicon)
-    lines = [
+def annotate_lines(
+    lesson: Lesson, lines: list[SubtitleLine], lexicon: Lexicon
+) -> list[LineSnapshot]:
+    return [
         take_snapshot(build_line(lesson=lesson, index=index, lexicon=lexicon, **vars(line)))
-        for index, line in enumerate(transcript.lines)
+        for index, line in enumerate(lines)
     ]
-    return lines, transcript.warnings
 
 
 def get_duration_sec(lines: list[LineSnapshot]) -> int:

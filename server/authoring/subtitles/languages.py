@@ -10,6 +10,21 @@ LATIN_LETTER_PATTERN = re.compile(r"[A-Za-z]")
 # Both languages in one row: "สวัสดี / Hello".
 LANGUAGE_SEPARATOR_PATTERN = re.compile(r" / | ?\| ?")
 MIN_BILINGUAL_CUE_SHARE = 0.5
+# A teacher may speak much English, and a translation may quote Thai.
+MIN_THAI_CUE_SHARE = 0.2
+MIN_ENGLISH_LETTER_SHARE = 0.5
+
+
+def is_thai_track(cues: list[Cue]) -> bool:
+    texts = [cue.text for cue in cues if any(map(str.isalpha, cue.text))]
+    thai_cue_count = sum(1 for text in texts if THAI_LETTER_PATTERN.search(text))
+    return thai_cue_count >= MIN_THAI_CUE_SHARE * len(texts)
+
+
+def is_english_track(cues: list[Cue]) -> bool:
+    text = "".join(cue.text for cue in cues)
+    latin_count = len(LATIN_LETTER_PATTERN.findall(text))
+    return latin_count >= MIN_ENGLISH_LETTER_SHARE * sum(map(str.isalpha, text))
 
 
 def get_thai_share(text: str) -> float | None:

@@ -6,7 +6,7 @@ from dataclasses import replace
 from authoring.subtitles.cues import Cue
 
 SOUND_NAMES = (
-    r"เพลง|ดนตรี|ปรบมือ|หัวเราะ|ร้องไห้|ถอนหายใจ|เสียง[^\[\]()]{1,30}"
+    r"(?:เสียง)?(?:เพลง|ดนตรี|ปรบมือ|หัวเราะ|ร้องไห้|ถอนหายใจ|กระแอม|สูดหายใจ)"
     r"|music|music playing|applause|laughter|laughs|laughing|chuckles|sighs|inaudible"
 )
 # Beside speech, other bracketed text is a translator's note or is spoken, so it stays.

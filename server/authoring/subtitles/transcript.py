@@ -1,28 +1,20 @@
 """Turns a lesson's subtitle files into timed pairs of Thai and English."""
 
-from dataclasses import dataclass
+import math
+from dataclasses import dataclass, replace
 
 from authoring.subtitles.alignment import MAX_PAIRING_GAP_MS, align_translations
 from authoring.subtitles.cues import Cue, build_warnings
 from authoring.subtitles.errors import SubtitleError
-from authoring.subtitles.languages import get_thai_share, split_languages
-from authoring.subtitles.reading import (
-    ENGLISH_ENCODINGS,
-    LINE_LIMIT_CAUSE,
-    MAX_LINE_COUNT,
-    THAI_ENCODINGS,
-    SubtitleFile,
-    read_cues,
-)
+from authoring.subtitles.languages import is_english_track, is_thai_track, split_languages
+from authoring.subtitles.limits import LINE_LIMIT_CAUSE, MAX_LINE_COUNT, validate_cue
+from authoring.subtitles.reading import ENGLISH_ENCODINGS, THAI_ENCODINGS, SubtitleFile, read_cues
 from authoring.subtitles.rolling import remove_rolling_duplicates
+from authoring.subtitles.sentences import collect_word_times, divide_into_sentences
 from authoring.subtitles.sounds import remove_sound_descriptions
 from authoring.subtitles.timing import merge_simultaneous_cues, repair_end_times
 from authoring.subtitles.word_cuts import rejoin_cut_words
 from dictionary.lexicon import Lexicon
-
-# Shares of a file's letters. A teacher may speak much English, and a translation may quote Thai.
-MIN_THAI_FILE_SHARE = 0.1
-MAX_ENGLISH_FILE_THAI_SHARE = 0.5
 
 
 @dataclass(frozen=True)
@@ -37,12 +29,15 @@ class SubtitleLine:
 class SubtitleTranscript:
     # Ordered, non-overlapping and with positive durations.
     lines: list[SubtitleLine]
+    # The end of the last cue, which may be a sound description, rounded up.
+    duration_sec: int
     warnings: list[str]
 
 
 @dataclass(frozen=True)
 class Track:
     cues: list[Cue]
+    end_ms: int
     warnings: list[str]
 
 
@@ -54,8 +49,11 @@ def read_transcript(
     if english_file is not None:
         english_track = read_english_file(english_file, replaced_cues=english_track.cues)
 
+    english_cues = repair_end_times(english_track.cues)
     thai_cues = rejoin_cut_words(repair_end_times(thai_track.cues), lexicon)
-    alignment = align_translations(thai_cues, repair_end_times(english_track.cues))
+    word_times = collect_word_times(thai_track.cues)
+    thai_cues = divide_into_sentences(thai_cues, word_times, english_cues, lexicon)
+    alignment = align_translations(thai_cues, english_cues)
     lines = [
         SubtitleLine(cue.start_ms, cue.end_ms, cue.text, english)
         for cue, english in zip(thai_cues, alignment.translations, strict=True)
@@ -71,30 +69,31 @@ def read_transcript(
             ),
         }
     )
-    return SubtitleTranscript(lines, thai_track.warnings + english_track.warnings + timing_warnings)
+    return SubtitleTranscript(
+        lines=lines,
+        duration_sec=math.ceil(max(thai_track.end_ms, lines[-1].end_ms) / 1000),
+        warnings=thai_track.warnings + english_track.warnings + timing_warnings,
+    )
 
 
 def read_thai_file(file: SubtitleFile) -> tuple[Track, Track]:
     """Returns the Thai track and the English one, which is empty unless `file` is bilingual."""
     track = read_track(file, THAI_ENCODINGS)
-    thai_share = get_track_thai_share(track.cues)
-    if thai_share is not None and thai_share < MIN_THAI_FILE_SHARE:
+    if not is_thai_track(track.cues):
         cause = "is given as the Thai file, but its text is not Thai. Are the files swapped?"
         raise SubtitleError(file.name, cause)
     thai_cues, english_cues = split_languages(track.cues)
-    return Track(thai_cues, track.warnings), Track(english_cues, [])
+    return replace(track, cues=thai_cues), replace(track, cues=english_cues, warnings=[])
 
 
 def read_english_file(file: SubtitleFile, replaced_cues: list[Cue]) -> Track:
     track = read_track(file, ENGLISH_ENCODINGS)
     _, bilingual_cues = split_languages(track.cues)
     cues = bilingual_cues or track.cues
-    thai_share = get_track_thai_share(cues)
-    if thai_share is not None and thai_share > MAX_ENGLISH_FILE_THAI_SHARE:
-        cause = "is given as the English file, but its text is Thai. Are the files swapped?"
-        raise SubtitleError(file.name, cause)
+    if not is_english_track(cues):
+        raise SubtitleError(file.name, "is given as the English file, but its text is not English.")
     summary = f"{file.name}: replaces the English in the Thai file"
-    return Track(cues, track.warnings + build_warnings({summary: replaced_cues}))
+    return Track(cues, track.end_ms, track.warnings + build_warnings({summary: replaced_cues}))
 
 
 def read_track(file: SubtitleFile, encodings: list[str]) -> Track:
@@ -106,9 +105,7 @@ def read_track(file: SubtitleFile, encodings: list[str]) -> Track:
         raise SubtitleError(file.name, "has no spoken text.")
     if len(merged_cues) > MAX_LINE_COUNT:
         raise SubtitleError(file.name, LINE_LIMIT_CAUSE)
+    for cue in merged_cues:
+        validate_cue(file.name, cue.start_ms, cue.end_ms, cue.text)
     warnings = build_warnings({f"{file.name}: left out sound descriptions": sound_cues})
-    return Track(merged_cues, warnings)
-
-
-def get_track_thai_share(cues: list[Cue]) -> float | None:
-    return get_thai_share(" ".join(cue.text for cue in cues))
+    return Track(merged_cues, cues[-1].end_ms, warnings)

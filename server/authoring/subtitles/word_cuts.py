@@ -1,5 +1,6 @@
 """Rejoins words that a row break or a cue boundary cuts in two."""
 
+import math
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
@@ -16,6 +17,11 @@ TRAILING_MARK_PATTERN = re.compile(r"(?:ๆ|ฯ(?!ลฯ))+")
 MAX_WORD_GAP_MS = 5000
 # With cuts at this share of its row ends, a file was wrapped by a program, not by a person.
 MIN_AUTOMATIC_CUT_SHARE = 0.1
+# The last word of a sentence and the first of the next can spell a compound by chance, mostly
+# with a pronoun: ครับ / ผม. Such compounds have a low get_cohesion.
+MIN_COHESION = 8
+MIN_PRONOUN_COHESION = 5
+SUBJECT_PRONOUNS = {"ผม", "ฉัน", "เรา", "คุณ", "เขา", "เธอ", "มัน"}
 
 
 @dataclass(frozen=True)
@@ -30,9 +36,12 @@ def rejoin_cut_words(cues: list[Cue], lexicon: Lexicon) -> list[Cue]:
     text, offsets_by_cue = concatenate_rows(cues)
     row_ends = {offset for offsets in offsets_by_cue for offset in offsets[1:]}
     cuts = list(find_word_cuts(text, row_ends, lexicon))
-    if len(cuts) < MIN_AUTOMATIC_CUT_SHARE * len(row_ends):
-        cuts = [cut for cut in cuts if is_certain_cut(cut, lexicon)]
-    word_ends = {cut.offset: cut.offset + len(cut.suffix) for cut in cuts}
+    is_automatic = len(cuts) >= MIN_AUTOMATIC_CUT_SHARE * len(row_ends)
+    word_ends = {
+        cut.offset: cut.offset + len(cut.suffix)
+        for cut in cuts
+        if is_probable_cut(cut, lexicon, is_automatic=is_automatic)
+    }
 
     joined_cues: list[Cue] = []
     for cue, offsets in zip(cues, offsets_by_cue, strict=True):
@@ -69,14 +78,22 @@ def find_word_cuts(text: str, row_ends: set[int], lexicon: Lexicon) -> Iterator[
         word_start = match.start()
         for word in segment_words(match[0], lexicon):
             for length in range(1, len(word)):
-                if word_start + length in row_ends and lexicon.find_lemma_id(word):
+                if word_start + length in row_ends and word in lexicon.word_costs:
                     yield WordCut(word_start + length, word[:length], word[length:])
             word_start += len(word)
 
 
-def is_certain_cut(cut: WordCut, lexicon: Lexicon) -> bool:
-    """Whether a side of `cut` is not a word. Two words may spell a third by chance: ไป / มา."""
-    return not (lexicon.find_lemma_id(cut.prefix) and lexicon.find_lemma_id(cut.suffix))
+def is_probable_cut(cut: WordCut, lexicon: Lexicon, *, is_automatic: bool) -> bool:
+    if not is_automatic:
+        return get_cohesion(cut, lexicon) >= MIN_COHESION
+    return cut.suffix not in SUBJECT_PRONOUNS or get_cohesion(cut, lexicon) >= MIN_PRONOUN_COHESION
+
+
+def get_cohesion(cut: WordCut, lexicon: Lexicon) -> float:
+    """Returns the log of how many times more probable the whole word is than its two parts."""
+    parts = segment_words(cut.prefix, lexicon) + segment_words(cut.suffix, lexicon)
+    parts_cost = sum(lexicon.word_costs.get(part, math.inf) for part in parts)
+    return parts_cost - lexicon.word_costs[cut.prefix + cut.suffix]
 
 
 def skip_trailing_marks(text: str, offset: int) -> int:

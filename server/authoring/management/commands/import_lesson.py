@@ -35,7 +35,7 @@ class Command(BaseCommand):
         parser.add_argument("--level", required=True, type=str.lower, choices=Level.values)
         parser.add_argument("--series", type=str.strip, help="Title of a series. Needs --part.")
         parser.add_argument("--part", type=int, help="Part number in the series, from 1.")
-        parser.add_argument("--duration-sec", type=int, help="Default: the end of the last line.")
+        parser.add_argument("--duration-sec", type=int, help="Default: the end of the last cue.")
         parser.add_argument(
             "--free-preview",
             dest="is_preview",
@@ -91,9 +91,16 @@ def build_lesson_fields(options: dict[str, Any]) -> dict[str, Any]:
     if fields.get("duration_sec", 1) < 1:
         raise CommandError(f"--duration-sec must be at least 1: {fields['duration_sec']}")
     if options["series"]:
-        Series(title=options["series"]).clean_fields()
-        fields["series"], _ = Series.objects.get_or_create(title=options["series"])
+        fields["series"] = get_or_create_series(options["series"])
     return fields
+
+
+def get_or_create_series(title: str) -> Series:
+    try:
+        Series(title=title).clean_fields()
+    except ValidationError as error:
+        raise ValidationError({"series": error.messages}) from error
+    return Series.objects.get_or_create(title=title)[0]
 
 
 def find_lesson(video_id: str) -> Lesson | None:
