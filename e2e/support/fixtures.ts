@@ -9,24 +9,29 @@ import {
 } from '../../dev/panel/switchDefinitions';
 import { PYTHON_PATH, ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { APP_URL, e2eEnvironment } from './environment';
+import { buildStorageItems, type StoredData } from './storedData';
 
 export { expect };
 
 interface AppOptions {
   /** The development panel's switches at launch. */
   switches: Partial<Switches>;
+  /** The saved words and settings at launch. */
+  storedData: StoredData;
 }
 
 export const test = baseTest.extend<AppOptions>({
   switches: [{}, { option: true }],
+  storedData: [{}, { option: true }],
 
-  storageState: async ({ switches }, provideFixture) => {
+  storageState: async ({ switches, storedData }, provideFixture) => {
     const localStorage = [
       { name: 'development:apiPort', value: e2eEnvironment.API_PORT },
       {
         name: SWITCHES_STORAGE_KEY,
         value: JSON.stringify({ thaiVoice: 'simulated', ...switches }),
       },
+      ...buildStorageItems(storedData),
     ];
     await provideFixture({ cookies: [], origins: [{ origin: APP_URL, localStorage }] });
   },

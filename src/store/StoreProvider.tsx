@@ -1,18 +1,80 @@
-import { type ReactNode, useState } from 'react';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { persistStore } from 'redux-persist';
+import { type Persistor, persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 
-import { createAppStore } from './createAppStore';
-import { useDependencies } from '@/dependencies';
+import { type AppStore, createAppStore } from './createAppStore';
+import { useAppDispatch } from './hooks';
+import { quarantineSlice } from './persistSlice';
+import { useWriteFailureToast } from './WriteFailureBanner';
+import { Button } from '@/components/Button';
+import { FullScreenMessage } from '@/components/FullScreenMessage';
+import { type AppDependencies, useDependencies } from '@/dependencies';
+import { loadVocab } from '@/vocab/storage/loadVocab';
 
+interface StoreAttempt {
+  index: number;
+  persistor: Persistor;
+  store: AppStore;
+}
+
+// redux-persist reads once per store, so each retry needs a new store.
+function startStoreAttempt(dependencies: AppDependencies, index: number): StoreAttempt {
+  const store = createAppStore(dependencies, AsyncStorage);
+  return { index, persistor: persistStore(store), store };
+}
+
+function RehydratedApp({ children }: { children: ReactNode }): ReactNode {
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(loadVocab()), [dispatch]);
+  useWriteFailureToast();
+  return children;
+}
+
+/** Renders `children` once the small slices are read. The vocabulary loads after that. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
   const dependencies = useDependencies();
-  const [store] = useState(() => createAppStore(dependencies));
-  const [persistor] = useState(() => persistStore(store));
+  const [{ index, persistor, store }, setAttempt] = useState(() =>
+    startStoreAttempt(dependencies, 0),
+  );
+  const [areDefaultsAccepted, setAreDefaultsAccepted] = useState(false);
+
+  function retryRead(): void {
+    setAttempt(startStoreAttempt(dependencies, index + 1));
+  }
+
+  async function acceptDefaults(sliceKeys: string[]): Promise<void> {
+    // A value that cannot be moved stays at its key, and its slice stays read-only.
+    await Promise.allSettled(sliceKeys.map((key) => quarantineSlice(AsyncStorage, key)));
+    setAreDefaultsAccepted(true);
+    retryRead();
+  }
+
+  function renderContent(isRehydrated: boolean): ReactNode {
+    if (!isRehydrated) return null;
+    const { unreadableSliceKeys } = store.getState().storageStatus;
+    if (unreadableSliceKeys.length === 0 || areDefaultsAccepted) {
+      return <RehydratedApp>{children}</RehydratedApp>;
+    }
+    return (
+      <FullScreenMessage
+        icon="alert-circle-outline"
+        message="Some of your settings or lesson progress couldn't be read. Nothing has been changed."
+      >
+        <Button label="Retry" onPress={retryRead} />
+        <Button
+          label="Continue without them"
+          variant="plain"
+          onPress={() => void acceptDefaults(unreadableSliceKeys)}
+        />
+      </FullScreenMessage>
+    );
+  }
+
   return (
-    <Provider store={store}>
-      <PersistGate persistor={persistor}>{children}</PersistGate>
+    <Provider key={index} store={store}>
+      <PersistGate persistor={persistor}>{renderContent}</PersistGate>
     </Provider>
   );
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, type Ref, useImperativeHandle } from 'react';
 import { Linking } from 'react-native';
@@ -7,10 +8,12 @@ import { advanceTime } from './device';
 import { buildLesson } from './factories';
 import { createFakeDependencies, type FakeDependencies } from './fakeDependencies';
 import { startFakeServer } from './fakeServer';
+import { buildWordEntries } from './wordFactories';
 import type { Lesson, Transcript } from '@/api/types';
 import { App } from '@/App';
 import { type Settings, settingsChanged } from '@/settings/settingsSlice';
 import type { AppStore } from '@/store/createAppStore';
+import type { SavedWord } from '@/vocab/savedWord';
 
 const SETTLE_DURATION_MS = 1;
 
@@ -19,6 +22,8 @@ interface RenderAppOptions {
   transcripts?: Transcript[];
   isOnline?: boolean;
   settings?: Partial<Settings>;
+  /** Added to storage before the launch. */
+  words?: SavedWord[];
   /** The deep link that launches the app. */
   url?: string;
   /** To restart the app, unmount it and pass the previous render's dependencies. */
@@ -37,6 +42,7 @@ export async function renderApp({
   transcripts = [],
   isOnline = true,
   settings,
+  words = [],
   url,
   dependencies: dependencyOverrides,
 }: RenderAppOptions = {}) {
@@ -45,6 +51,7 @@ export async function renderApp({
   const server = startFakeServer({ lessons, transcripts }, dependencies.connectivity);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url ?? null);
   const storeRef = createRef<AppStore>();
+  if (words.length > 0) await AsyncStorage.multiSet(buildWordEntries(words));
 
   render(
     <App dependencies={dependencies}>

@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import type { Settings } from '@/settings/settingsSlice';
+import { buildSliceEntry } from '@/testing/sliceEntries';
+import { buildWordEntries } from '@/testing/wordFactories';
+import type { SavedWord } from '@/vocab/savedWord';
+
+export interface StoredData {
+  words?: SavedWord[];
+  settings?: Partial<Settings>;
+}
+
+/** AsyncStorage is localStorage in the preview. */
+export function buildStorageItems({ words = [], settings }: StoredData) {
+  const entries = buildWordEntries(words);
+  if (settings) entries.push(buildSliceEntry('settings', settings));
+  return entries.map(([name, value]) => ({ name, value }));
+}
+
+/** Adds `storedData` to storage while the app is closed, then launches the app at `path`. */
+export async function openAppWithData(page: Page, path: string, storedData: StoredData) {
+  // Any static file of the preview has the app's origin.
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (items) => items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    buildStorageItems(storedData),
+  );
+  await page.goto(path);
+}

@@ -1,0 +1,44 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { format } from 'date-fns/format';
+import { isAfter } from 'date-fns/isAfter';
+import { isSameYear } from 'date-fns/isSameYear';
+
+const TIME_OF_DAY_LIMIT_HOURS = 24;
+const RELATIVE_DATE_LIMIT_DAYS = 14;
+
+/** "2 Feb", or "2 Feb 2028" in another year than that of `now`. */
+export function formatShortDate(timestamp: string, now: Date): string {
+  return format(timestamp, isSameYear(timestamp, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatTimeOfDay(timestamp: string): string {
+  return format(timestamp, 'HH:mm');
+}
+
+function describeDueDate(dueAt: string, now: Date): { label: string; phrase: string } {
+  if (!isAfter(dueAt, now)) return { label: 'Due now', phrase: 'now' };
+
+  const dayCount = differenceInCalendarDays(dueAt, now);
+  const time = formatTimeOfDay(dueAt);
+  if (dayCount === 0) return { label: `Today ${time}`, phrase: `today at ${time}` };
+  if (differenceInHours(dueAt, now) < TIME_OF_DAY_LIMIT_HOURS) {
+    return { label: `Tomorrow ${time}`, phrase: `tomorrow at ${time}` };
+  }
+  if (dayCount === 1) return { label: 'Tomorrow', phrase: 'tomorrow' };
+  if (dayCount <= RELATIVE_DATE_LIMIT_DAYS) {
+    return { label: `In ${dayCount} days`, phrase: `in ${dayCount} days` };
+  }
+  const date = formatShortDate(dueAt, now);
+  return { label: date, phrase: `on ${date}` };
+}
+
+/** For a badge: "Due now", "Today 14:30", "Tomorrow 07:15", "Tomorrow", "In 3 days", "2 Feb". */
+export function formatDueDate(dueAt: string, now: Date): string {
+  return describeDueDate(dueAt, now).label;
+}
+
+/** For the end of a sentence: "now", "today at 14:30", "tomorrow", "in 3 days", "on 2 Feb". */
+export function formatDuePhrase(dueAt: string, now: Date): string {
+  return describeDueDate(dueAt, now).phrase;
+}

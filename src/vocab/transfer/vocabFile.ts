@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { mapInBatches } from '../batches';
+import { type SavedWord, savedWordSchema, timestampSchema, WORD_MIGRATIONS } from '../savedWord';
+import { getCurrentVersion, migrateValue } from '@/store/migrations';
+
+const FORMAT_NAME = 'siang-vocab';
+// At three bytes a character, this and a full page of logs keep a stored value under 1 MB.
+const MAX_WORD_TEXT_LENGTH = 100_000;
+
+const WRONG_FILE_MESSAGE = 'This is not a Siang vocab file. Choose a file made by Export vocab.';
+const DAMAGED_FILE_MESSAGE = 'This file is incomplete or damaged. Export it again.';
+
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
+const bodySchema = z.object({ exportedAt: timestampSchema, words: z.array(z.unknown()) });
+
+export interface VocabFile {
+  exportedAt: string;
+  words: SavedWord[];
+}
+
+/** Its message is written for the learner. */
+export class VocabFileError extends Error {}
+
+/** Returns JSON with one word on each line. */
+export async function serialiseVocabFile(words: readonly SavedWord[], now: Date): Promise<string> {
+  const wordLines = await mapInBatches(words, (word) => JSON.stringify(word));
+  return `{
+"format": "${FORMAT_NAME}",
+"version": ${getCurrentVersion(WORD_MIGRATIONS)},
+"exportedAt": "${now.toISOString()}",
+"words": [
+${wordLines.join(',\n')}
+]
+}
+`;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // trimStart also removes a byte order mark, which JSON.parse rejects.
+    return JSON.parse(text.trimStart());
+  } catch {
+    const hasFormatName = text.includes(`"${FORMAT_NAME}"`);
+    throw new VocabFileError(hasFormatName ? DAMAGED_FILE_MESSAGE : WRONG_FILE_MESSAGE);
+  }
+}
+
+function parseWord(value: unknown, index: number, version: number): SavedWord {
+  const { data: word, error } = savedWordSchema.safeParse(
+    migrateValue(value, version, WORD_MIGRATIONS),
+  );
+  if (error) {
+    const fieldPath = error.issues[0]?.path.join('.') || 'word';
+    throw new VocabFileError(`Word ${index + 1} in this file has no valid "${fieldPath}".`);
+  }
+  if (JSON.stringify({ ...word, logs: [] }).length > MAX_WORD_TEXT_LENGTH) {
+    throw new VocabFileError(`Word ${index + 1} in this file has too much text.`);
+  }
+  return word;
+}
+
+/** Rejects with a VocabFileError unless every word in `text` is valid. */
+export async function parseVocabFile(text: string): Promise<VocabFile> {
+  const json = parseJson(text);
+  const header = headerSchema.safeParse(json).data;
+  if (!header) throw new VocabFileError(WRONG_FILE_MESSAGE);
+  if (header.version > getCurrentVersion(WORD_MIGRATIONS)) {
+    throw new VocabFileError('This file is from a newer version of Siang. Update the app first.');
+  }
+
+  const body = bodySchema.safeParse(json).data;
+  if (!body) throw new VocabFileError(DAMAGED_FILE_MESSAGE);
+  const words = await mapInBatches(body.words, (value, index) =>
+    parseWord(value, index, header.version),
+  );
+  return { exportedAt: body.exportedAt, words };
+}
