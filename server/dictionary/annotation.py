@@ -1,26 +1,23 @@
 """Turns a line of Thai into tokens and a romanisation."""
 
-import re
-import unicodedata
 from collections.abc import Collection, Iterable, Sequence
 
 from dictionary.lexicon import Lexicon
 from dictionary.normalisation import normalise_thai
 from dictionary.script import REPETITION_MARK
-from dictionary.segmentation import segment_words
 from dictionary.tokens import Token, get_utf16_length
+from dictionary.words import split_line
 
-CHUNK_PATTERN = re.compile(r"(?P<thai>[ก-ฺเ-ๅ็-๎]+)|\d+(?:[.,:]\d+)*|[A-Za-z]+|\S")
+# Between adjacent tokens, the romanisation has no space after or before these.
+OPENING_PUNCTUATION = tuple("([{“‘\"'#@฿$/-")
+CLOSING_PUNCTUATION = tuple(")]}”’\"'.,:;!?…%/-")
 
 
 def tokenise_line(thai: str, lexicon: Lexicon, names: Collection[str] = ()) -> list[Token]:
     """Segment `thai`, a result of normalise_thai, and link each word to its default lemma."""
     if thai != normalise_thai(thai):
         raise ValueError(f"thai must be a result of normalise_thai: thai={thai!r}")
-    words = []
-    for match in CHUNK_PATTERN.finditer(thai):
-        words += segment_words(match[0], lexicon, names) if match["thai"] else [match[0]]
-    return build_tokens(thai, words, lexicon, names)
+    return build_tokens(thai, split_line(thai, lexicon, names), lexicon, names)
 
 
 def build_tokens(
@@ -58,12 +55,25 @@ def romanise_tokens(tokens: Sequence[Token], lexicon: Lexicon) -> str:
 
     An unmarked Paiboon syllable has the mid tone, so even a guess without marks would teach one.
     """
-    parts: list[str] = []
-    for token in tokens:
-        if token["text"] == REPETITION_MARK and parts:
-            parts.append(parts[-1])
-        elif "romanisation" in token:
-            parts.append(token["romanisation"])
-        else:
-            parts.append(lexicon.romanisations.get(token["lemma_id"] or "", token["text"]))
-    return unicodedata.normalize("NFC", " ".join(parts))
+    romanisation = ""
+    word = REPETITION_MARK
+    for index, token in enumerate(tokens):
+        if token["text"] != REPETITION_MARK:
+            word = _romanise_token(token, lexicon)
+        if index > 0 and _is_space_needed(tokens[index - 1], token):
+            romanisation += " "
+        romanisation += word
+    return romanisation
+
+
+def _romanise_token(token: Token, lexicon: Lexicon) -> str:
+    if token["lemma_id"] is not None:
+        return lexicon.romanisations[token["lemma_id"]]
+    return token.get("romanisation", token["text"])
+
+
+def _is_space_needed(previous_token: Token, token: Token) -> bool:
+    return previous_token["end_char"] < token["start_char"] or not (
+        previous_token["text"] in OPENING_PUNCTUATION
+        or token["text"].startswith(CLOSING_PUNCTUATION)
+    )

@@ -1,26 +1,49 @@
 """The in-memory view of the dictionary that annotation needs."""
 
-import math
+from bisect import bisect_left
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cached_property, lru_cache
 
 from django.db.models import Func, IntegerField, Sum
 from django.db.models.functions import Concat
-from pythainlp.corpus import tnc
 
-from dictionary.models import Lemma
+from dictionary.models import Lemma, LemmaSource, PartOfSpeech
+from dictionary.script import ABBREVIATION_MARK, remove_elongation
+from dictionary.word_costs import build_word_costs
 
 
 @dataclass(frozen=True)
 class Lexicon:
     # By lemma ID. The ID of a spelling's default lemma is the spelling.
     romanisations: dict[str, str]
-    word_costs: dict[str, float]
-    sorted_words: list[str]
+    # The IDs of core and editor lemmas.
+    curated_ids: set[str]
+    proper_noun_ids: set[str]
+    wiktionary_ids: set[str]
 
     def find_lemma_id(self, word: str) -> str | None:
         """Return the ID of the default lemma of `word`, if it has one."""
-        return word if word in self.romanisations else None
+        if word in self.romanisations:
+            return word
+        variants = (
+            word.replace(" ", ""),
+            word.removesuffix(ABBREVIATION_MARK),
+            remove_elongation(word),
+        )
+        return next((variant for variant in variants if variant in self.romanisations), None)
+
+    @cached_property
+    def word_costs(self) -> dict[str, float]:
+        return build_word_costs(self.romanisations, self.curated_ids)
+
+    @cached_property
+    def _sorted_words(self) -> list[str]:
+        return sorted(self.word_costs)
+
+    def has_prefix(self, prefix: str) -> bool:
+        """Whether a word in word_costs starts with `prefix`."""
+        index = bisect_left(self._sorted_words, prefix)
+        return index < len(self._sorted_words) and self._sorted_words[index].startswith(prefix)
 
 
 def load_lexicon() -> Lexicon:
@@ -33,9 +56,11 @@ def load_lexicon() -> Lexicon:
 
 @lru_cache(maxsize=1)
 def _build_lexicon(checksum: int | None) -> Lexicon:
-    romanisations = dict(Lemma.objects.values_list("id", "romanisation"))
-    counts = {word: count for word, count in tnc.word_freqs() if count > 5 and len(word) > 1}
-    counts |= {word: counts.get(word, 1000) for word in romanisations}
-    total = sum(counts.values())
-    costs = {word: math.log(total / count) for word, count in counts.items()}
-    return Lexicon(romanisations, costs, sorted(costs))
+    """Read the lexicon from the database. `checksum` is only the cache key."""
+    lemma_ids = Lemma.objects.values_list("id", flat=True)
+    return Lexicon(
+        romanisations=dict(Lemma.objects.values_list("id", "romanisation")),
+        curated_ids=set(lemma_ids.exclude(source=LemmaSource.IMPORTED)),
+        proper_noun_ids=set(lemma_ids.filter(meaning_pos__0=PartOfSpeech.PROPER_NOUN)),
+        wiktionary_ids=set(lemma_ids.filter(is_in_wiktionary=True)),
+    )

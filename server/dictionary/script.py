@@ -6,6 +6,8 @@ REPETITION_MARK = "ๆ"
 ABBREVIATION_MARK = "ฯ"
 
 CONSONANT_PATTERN = re.compile("[ก-ฮ]")
+# Informal writing lengthens a word by repeating its last letter: มากกกก.
+ELONGATION_PATTERN = re.compile(r"([ก-ฮะา])\1+")
 
 # A character cluster is a sequence that spelling rules never divide between two words.
 CLUSTER_PATTERN = re.compile(
@@ -15,7 +17,7 @@ CLUSTER_PATTERN = re.compile(
       | [เ-ไ]?[ก-ฮ]
       | .
     )
-    [ะ-ฺๅ็-๎]*                                # vowels and marks that follow their consonant
+    [ัิ-ฺ็-๎]* [าำๅ]? ะ?                       # vowels and marks that follow their consonant
     (?: [ก-ฮ][ิุ]?์ )*                         # silent letters
     """,
     re.VERBOSE,
@@ -30,3 +32,14 @@ def is_thai_word(text: str) -> bool:
 def find_cluster_boundaries(text: str) -> list[int]:
     """Return the offsets at which a word can start or end, including 0 and len(text)."""
     return [0, *(match.end() for match in CLUSTER_PATTERN.finditer(text))]
+
+
+def find_elongation_end(text: str, word_end: int) -> int | None:
+    """Return the offset after the repeats of the letter before `word_end`, if it is elongated."""
+    match = ELONGATION_PATTERN.match(text, word_end - 1)
+    return match.end() if match else None
+
+
+def remove_elongation(word: str) -> str:
+    word_end = len(word.rstrip(word[-1:])) + 1
+    return word[:word_end] if find_elongation_end(word, word_end) else word

@@ -80,7 +80,9 @@ def read_volubilis(path: Path) -> dict[str, list[VolubilisEntry]]:
         sense = Sense(pos=_get_part_of_speech(row["TYPE"], meaning).value, meaning=meaning)
         classifiers = re.findall("[ก-๎]+", row["CLASSIF"])
         for spelling, readings in _pair_variants(row["THA"], row["THAIPHON"]):
-            entries[spelling].append(VolubilisEntry(sense, readings, classifiers))
+            # A single letter as a noun is its name, which a stray letter in a line does not mean.
+            if len(spelling) > 1 or sense["pos"] != PartOfSpeech.NOUN:
+                entries[spelling].append(VolubilisEntry(sense, readings, classifiers))
     return dict(entries)
 
 
