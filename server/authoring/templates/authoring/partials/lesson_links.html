@@ -1,0 +1,7 @@
+<span class="row">
+  {% for lesson in lessons %}
+    <a class="badge" href="{% url 'admin:catalog_lesson_transcript' lesson.id %}">{{ lesson.title|truncatechars:60 }}</a>
+  {% empty %}
+    No lessons
+  {% endfor %}
+</span>
