@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { WebView } from 'react-native-webview';
 
 import { secureTokenStorage } from '@/account/tokenStorage';
 import { requireHttpsUrl } from '@/api/requireHttpsUrl';
@@ -6,14 +7,17 @@ import { App } from '@/App';
 import type { AppDependencies } from '@/dependencies';
 import { deviceConnectivity } from '@/device/connectivity';
 import { deviceFiles } from '@/device/deviceFiles';
+import { buildYouTubeApiScript } from '@/player/video/playerPage';
 import { deviceSpeech } from '@/pronunciation/speech';
 
 const dependencies: AppDependencies = {
   apiUrl: requireHttpsUrl(process.env.EXPO_PUBLIC_API_URL),
+  buildPlayerApiScript: buildYouTubeApiScript,
   connectivity: deviceConnectivity,
   files: deviceFiles,
   speech: deviceSpeech,
   tokenStorage: secureTokenStorage,
+  WebView,
 };
 
 registerRootComponent(() => <App dependencies={dependencies} />);

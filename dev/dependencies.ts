@@ -3,11 +3,15 @@ import type { AppDependencies } from '@/dependencies';
 import { deviceFiles } from '@/device/deviceFiles';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
 
+import { buildSwitchedApiScript } from './fakes/player/switchedPlayerApi';
+import { withSwitchedProcess } from './fakes/player/withSwitchedProcess';
 import { switchedConnectivity } from './fakes/switchedConnectivity';
 import { switchedSpeech } from './fakes/switchedSpeech';
 import { browserFiles } from './preview/browserFiles';
 import { browserTokenStorage } from './preview/browserTokenStorage';
+import { PreviewWebView } from './preview/PreviewWebView';
 
 const isPreview = Platform.OS === 'web';
 
@@ -23,8 +27,10 @@ function getApiUrl(): string {
 
 export const developmentDependencies: AppDependencies = {
   apiUrl: getApiUrl(),
+  buildPlayerApiScript: buildSwitchedApiScript,
   connectivity: switchedConnectivity,
   files: isPreview ? browserFiles : deviceFiles,
   speech: switchedSpeech,
   tokenStorage: isPreview ? browserTokenStorage : secureTokenStorage,
+  WebView: withSwitchedProcess(isPreview ? PreviewWebView : WebView),
 };

@@ -6,6 +6,12 @@ export const SWITCHES_STORAGE_KEY = 'development:switches';
 export const SWITCH_DEFINITIONS = {
   network: { label: 'Network', values: ['online', 'offline'] },
   thaiVoice: { label: 'Thai voice', values: ['device', 'simulated', 'missing'] },
+  simulatedVideos: { label: 'Simulated videos', values: ['samples', 'all'] },
+  playerFault: {
+    label: 'Player fault',
+    values: ['none', 'unavailable', 'load timeout', 'blocked autoplay', 'rejected rate'],
+  },
+  webViewProcess: { label: 'WebView process', values: ['running', 'terminated'] },
 } as const;
 
 export type SwitchName = keyof typeof SWITCH_DEFINITIONS;

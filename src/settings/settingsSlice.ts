@@ -12,6 +12,8 @@ export const settingsSchema = z.object({
   showRomanisation: z.boolean(),
   dailyGoal: z.int().min(DAILY_GOAL_RANGE.min).max(DAILY_GOAL_RANGE.max),
   playbackRate: z.literal([1, 0.75, 0.5]),
+  practiceMode: z.enum(['continuous', 'pauseAfterLine', 'shadowing']),
+  shadowingRepeatCount: z.literal([1, 2, 3]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -22,6 +24,8 @@ const initialState: Settings = {
   showRomanisation: true,
   dailyGoal: 20,
   playbackRate: 1,
+  practiceMode: 'continuous',
+  shadowingRepeatCount: 2,
 };
 
 export const settingsSlice = createSlice({

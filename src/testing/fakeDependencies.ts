@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
+import { createFakeVideoDependencies } from './fakeVideoHost';
 import type { TokenStorage } from '@/account/tokenStorage';
 import type { AppDependencies } from '@/dependencies';
 import type { Connectivity } from '@/device/connectivity';
@@ -60,6 +61,7 @@ export function createFakeDependencies() {
     files: createMemoryFiles(),
     speech: createSimulatedSpeech(),
     tokenStorage: createMemoryTokenStorage(),
+    ...createFakeVideoDependencies(),
   } satisfies AppDependencies;
 }
 

@@ -1,0 +1,108 @@
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { CompactButton, LargeButton, PlayButton } from './ControlButtons';
+import { type Control, type ControlName, useControls } from './useControls';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '@/theme';
+
+export const DOCK_WIDTH = 68;
+
+const ROW_ORDER: ControlName[] = ['replay', 'loop', 'previous', 'play', 'next', 'slow', 'more'];
+// The most used controls are lowest, nearest the thumb.
+const DOCK_ORDER: ControlName[] = ['more', 'slow', 'loop', 'replay', 'previous', 'play', 'next'];
+// The two groups share a row, or take one each in a narrow window.
+const LARGE_GROUPS: ControlName[][] = [
+  ['previous', 'replay', 'play'],
+  ['slow', 'loop', 'next'],
+];
+const LARGE_GROUP_MIN_WIDTH = 260;
+
+interface PlaybackControlsProps {
+  variant: 'bar' | 'card' | 'dock' | 'large';
+  /** The `large` variant has no More button. */
+  onMore?: () => void;
+}
+
+interface VariantProps {
+  controls: Record<ControlName, Control>;
+}
+
+export function PlaybackControls({ variant, onMore }: PlaybackControlsProps): ReactNode {
+  const styles = useStyles();
+  const controls = useControls(onMore);
+  return (
+    <View role="toolbar" aria-label="Playback controls" style={styles[variant]}>
+      {(variant === 'bar' || variant === 'card') && <ControlRow controls={controls} />}
+      {variant === 'dock' && <ControlColumn controls={controls} />}
+      {variant === 'large' && <LargeControlGroups controls={controls} />}
+    </View>
+  );
+}
+
+function ControlRow({ controls }: VariantProps): ReactNode {
+  const styles = useStyles();
+  return ROW_ORDER.map((name) =>
+    name === 'play' ? (
+      <PlayButton key={name} control={controls.play} style={styles.rowPlayButton} />
+    ) : (
+      <CompactButton key={name} control={controls[name]} style={styles.rowButton} />
+    ),
+  );
+}
+
+/** In a short window the column scrolls, starting from its end, where Play is. */
+function ControlColumn({ controls }: VariantProps): ReactNode {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      contentContainerStyle={styles.column}
+      onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+    >
+      {DOCK_ORDER.map((name) => {
+        const ControlButton = name === 'play' ? PlayButton : CompactButton;
+        return <ControlButton key={name} control={controls[name]} />;
+      })}
+    </ScrollView>
+  );
+}
+
+function LargeControlGroups({ controls }: VariantProps): ReactNode {
+  const styles = useStyles();
+  return LARGE_GROUPS.map((names, groupIndex) => (
+    <View key={groupIndex} style={styles.largeGroup}>
+      {names.map((name) => (
+        <LargeButton key={name} control={controls[name]} isPrimary={name === 'play'} />
+      ))}
+    </View>
+  ));
+}
+
+const useStyles = createThemedStyles((colors) => {
+  const row = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.sm,
+  } as const;
+  const surface = { backgroundColor: colors.surface, borderColor: colors.border };
+  const card = { ...surface, borderWidth: 1, borderRadius: radii.card, boxShadow: shadows.card };
+  return {
+    bar: { ...row, ...surface, borderTopWidth: 1 },
+    card: { ...row, ...card },
+    dock: { ...card, width: DOCK_WIDTH, flexShrink: 1, overflow: 'hidden' },
+    large: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    rowButton: { flexBasis: 50, flexShrink: 1 },
+    rowPlayButton: { minWidth: MIN_TOUCH_TARGET, flexShrink: 1 },
+    column: { gap: 2, padding: 5 },
+    largeGroup: {
+      flexGrow: 1,
+      flexBasis: LARGE_GROUP_MIN_WIDTH,
+      flexDirection: 'row',
+      gap: spacing.sm,
+    },
+  };
+});
