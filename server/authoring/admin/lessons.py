@@ -1,7 +1,6 @@
 from typing import Any
 
 from django.contrib import admin, messages
-from django.db.models import URLField
 from django.http import HttpRequest, HttpResponse
 from django.template.defaultfilters import pluralize
 from django.template.loader import render_to_string
@@ -40,7 +39,6 @@ class LessonAdmin(ModelAdmin):
     search_help_text = "Title, topic, series, creator or video ID"
     show_facets = admin.ShowFacets.NEVER
 
-    formfield_overrides = {URLField: {"assume_scheme": "https"}}
     change_form_template = "authoring/lesson_form.html"
     object_history_template = "authoring/lesson_history.html"
     warn_unsaved_form = True

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Any
 
 from django import forms
@@ -48,6 +49,7 @@ class LessonForm(forms.ModelForm):  # type: ignore[type-arg]
     )
 
     class Meta:
+        field_classes = {"creator_url": partial(forms.URLField, assume_scheme="https")}
         help_texts = {
             "topic": "Shown above the title, such as “Food and drink”.",
             "is_preview": "Learners can open it without a subscription.",
