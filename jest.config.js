@@ -21,7 +21,12 @@ function buildProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro resolves this to the source, whose gesture callbacks Babel turns into worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,

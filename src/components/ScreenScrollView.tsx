@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefAttributes } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -7,7 +7,7 @@ import { spacing } from '@/theme';
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps): ReactNode {
+}: ScrollViewProps & RefAttributes<ScrollView>): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -9,6 +9,7 @@ import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { CrashScreen } from '@/screens/CrashScreen';
 import { LessonScreen } from '@/screens/LessonScreen';
+import { WordDetailScreen } from '@/screens/WordDetailScreen';
 import { useColors } from '@/theme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -33,6 +34,7 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="WordDetail" component={WordDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

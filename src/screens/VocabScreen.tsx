@@ -1,12 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { formatCount } from '@/components/formatCount';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
+import { useAppSelector } from '@/store/hooks';
+import { WordBrowser } from '@/vocab/list/WordBrowser';
+import { WordListSkeleton } from '@/vocab/list/WordListSkeleton';
+import { selectWordCount } from '@/vocab/selectors';
+import { VocabGate } from '@/vocab/VocabGate';
 
 export function VocabScreen(): ReactNode {
+  const navigation = useNavigation();
+  const wordCount = useAppSelector(selectWordCount);
+  const hasWords = wordCount > 0;
   return (
     <Screen>
-      <TabHeader title="Vocab" />
+      <TabHeader title="Vocab" caption={hasWords ? formatCount(wordCount, 'word') : undefined} />
+      <VocabGate skeleton={<WordListSkeleton />}>
+        {hasWords ? (
+          <WordBrowser />
+        ) : (
+          <EmptyState
+            icon="bookmark-outline"
+            message="No saved words yet. Tap a word in a lesson to save it."
+          >
+            <Button
+              label="Browse lessons"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Lessons' })}
+            />
+          </EmptyState>
+        )}
+      </VocabGate>
     </Screen>
   );
 }

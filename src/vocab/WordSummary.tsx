@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { SavedWord } from './savedWord';
+import { AppText } from '@/components/AppText';
+import { ThaiText } from '@/components/ThaiText';
+import { Romanisation } from '@/pronunciation/Romanisation';
+import { spacing } from '@/theme';
+
+interface WordSummaryProps {
+  word: SavedWord;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The Thai and its romanisation above the saved meaning. */
+export function WordSummary({ word, style }: WordSummaryProps): ReactNode {
+  return (
+    <View style={[styles.summary, style]}>
+      <View style={styles.headword}>
+        <ThaiText style={styles.text}>{word.thai}</ThaiText>
+        <Romanisation text={word.romanisation} style={styles.text} />
+      </View>
+      <AppText color="textSecondary" numberOfLines={1}>
+        {word.meaning}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  headword: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
+});

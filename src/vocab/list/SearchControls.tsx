@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StatusFilter } from './searchWords';
+import type { WordSearch } from './useWordSearch';
+import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
+import { IconButton } from '@/components/IconButton';
+import { TextField } from '@/components/TextField';
+import { spacing } from '@/theme';
+
+const MAX_QUERY_LENGTH = 100;
+
+const STATUS_OPTIONS: ChipOption<StatusFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'review', label: 'In review' },
+  { value: 'known', label: 'Known' },
+];
+
+export function SearchControls({ search }: { search: WordSearch }): ReactNode {
+  const { query, setQuery, statusFilter, setStatusFilter } = search;
+  return (
+    <View style={styles.controls}>
+      <TextField
+        isLabelHidden
+        label="Search saved words"
+        role="searchbox"
+        icon="search"
+        placeholder="Search Thai, romanisation or English"
+        value={query}
+        onChangeText={setQuery}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        accessory={
+          query !== '' && (
+            <IconButton
+              icon="close-circle"
+              label="Clear search"
+              variant="plain"
+              onPress={() => setQuery('')}
+            />
+          )
+        }
+      />
+      <ChipGroup
+        label="Filter words"
+        options={STATUS_OPTIONS}
+        value={statusFilter}
+        onChange={setStatusFilter}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

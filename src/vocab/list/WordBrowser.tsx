@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { WordDetail } from '../detail/WordDetail';
+import type { SavedWord } from '../savedWord';
+import { NoMatchState } from './NoMatchState';
+import { SearchControls } from './SearchControls';
+import { useWordSearch } from './useWordSearch';
+import { WordList } from './WordList';
+import { useIsWideWindow } from '@/theme';
+
+/** The searchable list of saved words. A wide window shows the selected word beside it. */
+export function WordBrowser(): ReactNode {
+  const navigation = useNavigation();
+  const isWideWindow = useIsWideWindow();
+  const search = useWordSearch();
+  const { matchingWords } = search;
+  const [selectedLemmaId, setSelectedLemmaId] = useState<string>();
+  const selectedWord = isWideWindow
+    ? (matchingWords.find((word) => word.lemmaId === selectedLemmaId) ?? matchingWords[0])
+    : undefined;
+
+  const openWord = useCallback(
+    ({ lemmaId }: SavedWord) => {
+      Keyboard.dismiss();
+      setSelectedLemmaId(lemmaId);
+      if (!isWideWindow) navigation.navigate('WordDetail', { lemmaId });
+    },
+    [isWideWindow, navigation],
+  );
+
+  return (
+    <View style={styles.panes}>
+      <View style={styles.pane}>
+        <SearchControls search={search} />
+        {matchingWords.length === 0 ? (
+          <NoMatchState search={search} />
+        ) : (
+          <WordList search={search} selectedWord={selectedWord} onOpenWord={openWord} />
+        )}
+      </View>
+      {selectedWord && (
+        <View style={styles.pane}>
+          <WordDetail key={selectedWord.lemmaId} word={selectedWord} layout="pane" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '@/components/ListCard';
+import { Skeleton } from '@/components/Skeleton';
+import { BUTTON_HEIGHT, radii, spacing } from '@/theme';
+
+const HEADWORD_WIDTHS = [150, 120, 170, 110, 140, 160];
+
+export function WordListSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={BUTTON_HEIGHT} borderRadius={radii.button} />
+      <Skeleton height={36} width={210} borderRadius={radii.pill} />
+      <ListCard>
+        {HEADWORD_WIDTHS.map((width) => (
+          <View key={width} style={styles.row}>
+            <Skeleton height={26} width={width} />
+            <Skeleton height={16} width={width / 2} />
+          </View>
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingVertical: spacing.lg },
+});

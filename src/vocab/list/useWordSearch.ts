@@ -1,0 +1,28 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { SavedWord } from '../savedWord';
+import { selectWords } from '../selectors';
+import { indexWords, searchWords, type StatusFilter } from './searchWords';
+import { useAppSelector } from '@/store/hooks';
+
+export interface WordSearch {
+  query: string;
+  setQuery: (query: string) => void;
+  statusFilter: StatusFilter;
+  setStatusFilter: (statusFilter: StatusFilter) => void;
+  matchingWords: SavedWord[];
+}
+
+export function useWordSearch(): WordSearch {
+  const words = useAppSelector(selectWords);
+  const [query, setQuery] = useState('');
+  const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
+  const matchingWords = useMemo(
+    () => searchWords(words, query, statusFilter),
+    [words, query, statusFilter],
+  );
+
+  useEffect(() => void indexWords(words), [words]);
+
+  return { query, setQuery, statusFilter, setStatusFilter, matchingWords };
+}
