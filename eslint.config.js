@@ -14,6 +14,19 @@ const DOMAINS = [
 ].map((name) => `./src/${name}`);
 const FOUNDATIONS = ['api', 'components', 'device', 'theme'].map((name) => `./src/${name}`);
 
+// WebView pages are strings. This hands each of their inline scripts to ESLint as a file.
+const inlineScriptProcessor = {
+  preprocess: (text) => [
+    text,
+    ...[...text.matchAll(/<script>\n(.*?)<\/script>/gs)].map((match) => ({
+      filename: 'inline-script.js',
+      // Leading newlines keep the line numbers of the source file.
+      text: '\n'.repeat(text.slice(0, match.index).split('\n').length) + match[1],
+    })),
+  ],
+  postprocess: (messageLists) => messageLists.flat(),
+};
+
 module.exports = defineConfig([
   globalIgnores(['artifacts', '**/dist', '**/.expo', 'server/.venv', 'server/staticfiles']),
   expoConfig,
@@ -27,6 +40,10 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    files: ['src/player/video/playerPage.ts', 'dev/fakes/player/fake*.ts', 'dev/preview/*.tsx'],
+    processor: inlineScriptProcessor,
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
