@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import type { Control } from './useControls';
 import { AppText } from '@/components/AppText';
@@ -18,6 +18,8 @@ const PLAY_BUTTON_SIZE = 56;
 const LARGE_BUTTON_HEIGHT = 80;
 // Seven captions share one row, so they follow large system text only a little.
 const MAX_CAPTION_SCALE = 1.2;
+const NARROW_WINDOW_WIDTH = 340;
+const NARROW_CAPTION_SCALE = 0.9;
 
 interface ControlSymbolProps {
   symbol: Control['symbol'];
@@ -47,14 +49,16 @@ interface ControlButtonProps {
 
 export function CompactButton({ control, style }: ControlButtonProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const symbolColor = control.isHighlighted ? 'onPrimary' : 'text';
   return (
-    <PressableSurface
-      {...control.pressableProps}
-      style={[styles.compact, control.isHighlighted && styles.highlighted, style]}
-    >
-      <ControlSymbol symbol={control.symbol} size={21} color="text" />
+    <PressableSurface {...control.pressableProps} style={[styles.compact, style]}>
+      <View style={[styles.indicator, control.isHighlighted && styles.highlightedIndicator]}>
+        <ControlSymbol symbol={control.symbol} size={20} color={symbolColor} />
+      </View>
       <AppText
         variant="badge"
+        scale={isNarrow ? NARROW_CAPTION_SCALE : 1}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_CAPTION_SCALE}
@@ -89,7 +93,7 @@ export function LargeButton({
       style={[
         styles.large,
         isPrimary && styles.largePrimary,
-        control.isHighlighted && styles.highlighted,
+        control.isHighlighted && styles.largeHighlighted,
       ]}
     >
       <ControlSymbol symbol={control.symbol} size={30} color={color} />
@@ -110,13 +114,12 @@ const useStyles = createThemedStyles((colors) => ({
   compact: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
-    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.button,
+    gap: 2,
   },
-  // An inset outline marks the state without colour and takes no width from the caption.
-  highlighted: { backgroundColor: colors.tint, boxShadow: `inset 0 0 0 1.5px ${colors.primary}` },
+  indicator: { width: 46, borderRadius: radii.button, overflow: 'hidden' },
+  highlightedIndicator: { backgroundColor: colors.primary },
   play: {
     width: PLAY_BUTTON_SIZE,
     height: PLAY_BUTTON_SIZE,
@@ -137,5 +140,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.row,
     boxShadow: shadows.control,
   },
+  largeHighlighted: { backgroundColor: colors.tintStrong, borderColor: colors.primary },
   largePrimary: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

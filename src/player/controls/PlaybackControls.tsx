@@ -1,11 +1,14 @@
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CompactButton, LargeButton, PlayButton } from './ControlButtons';
 import { type Control, type ControlName, useControls } from './useControls';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '@/theme';
 
 export const DOCK_WIDTH = 68;
+const DOCK_HEIGHT = 400;
+/** In a window shorter than this, a row's buttons shrink to the minimum touch target. */
+const SHORT_WINDOW_HEIGHT = 480;
 
 const ROW_ORDER: ControlName[] = ['replay', 'loop', 'previous', 'play', 'next', 'slow', 'more'];
 // The most used controls are lowest, nearest the thumb.
@@ -41,16 +44,22 @@ export function PlaybackControls({ variant, onMore }: PlaybackControlsProps): Re
 
 function ControlRow({ controls }: VariantProps): ReactNode {
   const styles = useStyles();
-  return ROW_ORDER.map((name) =>
-    name === 'play' ? (
-      <PlayButton key={name} control={controls.play} style={styles.rowPlayButton} />
-    ) : (
-      <CompactButton key={name} control={controls[name]} style={styles.rowButton} />
-    ),
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const playStyle = [styles.rowPlayButton, isShort && styles.shortPlayButton];
+  return (
+    <View style={[styles.row, isShort && styles.shortRow]}>
+      {ROW_ORDER.map((name) =>
+        name === 'play' ? (
+          <PlayButton key={name} control={controls.play} style={playStyle} />
+        ) : (
+          <CompactButton key={name} control={controls[name]} style={styles.rowButton} />
+        ),
+      )}
+    </View>
   );
 }
 
-/** In a short window the column scrolls, starting from its end, where Play is. */
+/** In a short window the buttons shrink, and then the column scrolls, starting at Play's end. */
 function ControlColumn({ controls }: VariantProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -62,10 +71,13 @@ function ControlColumn({ controls }: VariantProps): ReactNode {
       contentContainerStyle={styles.column}
       onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
     >
-      {DOCK_ORDER.map((name) => {
-        const ControlButton = name === 'play' ? PlayButton : CompactButton;
-        return <ControlButton key={name} control={controls[name]} />;
-      })}
+      {DOCK_ORDER.map((name) =>
+        name === 'play' ? (
+          <PlayButton key={name} control={controls.play} />
+        ) : (
+          <CompactButton key={name} control={controls[name]} style={styles.columnButton} />
+        ),
+      )}
     </ScrollView>
   );
 }
@@ -82,22 +94,27 @@ function LargeControlGroups({ controls }: VariantProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => {
-  const row = {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-    paddingVertical: spacing.sm,
-  } as const;
   const surface = { backgroundColor: colors.surface, borderColor: colors.border };
   const card = { ...surface, borderWidth: 1, borderRadius: radii.card, boxShadow: shadows.card };
   return {
-    bar: { ...row, ...surface, borderTopWidth: 1 },
-    card: { ...row, ...card },
-    dock: { ...card, width: DOCK_WIDTH, flexShrink: 1, overflow: 'hidden' },
+    bar: { ...surface, borderTopWidth: 1 },
+    card,
+    dock: {
+      ...card,
+      width: DOCK_WIDTH,
+      height: DOCK_HEIGHT,
+      maxHeight: '100%',
+      flexShrink: 1,
+      overflow: 'hidden',
+    },
     large: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    row: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: spacing.sm },
+    shortRow: { paddingVertical: 2 },
     rowButton: { flexBasis: 50, flexShrink: 1 },
     rowPlayButton: { minWidth: MIN_TOUCH_TARGET, flexShrink: 1 },
-    column: { gap: 2, padding: 5 },
+    shortPlayButton: { height: MIN_TOUCH_TARGET, borderRadius: radii.button },
+    column: { flexGrow: 1, padding: 5 },
+    columnButton: { flexGrow: 1 },
     largeGroup: {
       flexGrow: 1,
       flexBasis: LARGE_GROUP_MIN_WIDTH,

@@ -7,11 +7,11 @@ import { TurnCountdown } from './TurnCountdown';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { useSetting } from '@/settings/useSetting';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsWideWindow } from '@/theme';
 
 const SIZES = {
   regular: { minHeight: 48, iconSize: 20, countdownSize: 36, titleScale: 0.9, detailScale: 0.87 },
-  large: { minHeight: 60, iconSize: 30, countdownSize: 50, titleScale: 1.55, detailScale: 1.3 },
+  large: { minHeight: 60, iconSize: 30, countdownSize: 46, titleScale: 1.55, detailScale: 1.3 },
 };
 
 const STATUS_MESSAGES = {
@@ -31,6 +31,7 @@ function getStatus(
 }
 
 interface PlaybackStatusProps {
+  /** `large` is readable at arm's length. It applies in a wide window, where it fits. */
   size: keyof typeof SIZES;
   style?: StyleProp<ViewStyle>;
 }
@@ -38,6 +39,7 @@ interface PlaybackStatusProps {
 /** The shadowing phase or the blocked-autoplay hint. Every phase has the same height. */
 export function PlaybackStatus({ size, style }: PlaybackStatusProps): ReactNode {
   const styles = useStyles();
+  const isWideWindow = useIsWideWindow();
   const isShadowingOn = useSetting('practiceMode') === 'shadowing';
   const repeatCount = useSetting('shadowingRepeatCount');
   const status = usePlaybackSelector((playback) => getStatus(playback, isShadowingOn));
@@ -49,7 +51,8 @@ export function PlaybackStatus({ size, style }: PlaybackStatusProps): ReactNode 
   if (!status) return null;
 
   const { icon, title } = STATUS_MESSAGES[status];
-  const { minHeight, iconSize, countdownSize, titleScale, detailScale } = SIZES[size];
+  const { minHeight, iconSize, countdownSize, titleScale, detailScale } =
+    SIZES[isWideWindow ? size : 'regular'];
   const color = turn ? 'onPrimary' : 'text';
   return (
     <View style={[styles.strip, turn && styles.turnStrip, { minHeight }, style]}>
@@ -82,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,
     backgroundColor: colors.tint,

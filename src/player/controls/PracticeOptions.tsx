@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatRate, PLAYBACK_RATES } from './playbackRates';
+import { AppText } from '@/components/AppText';
 import { ChipGroup } from '@/components/ChipGroup';
-import type { IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -25,39 +26,52 @@ export function PracticeOptions(): ReactNode {
     <View style={styles.section}>
       <SectionLabel>Practice</SectionLabel>
       <ListCard>
-        <ListRow icon="speedometer-outline" label="Speed">
-          <ChipGroup
-            label="Speed"
-            options={RATE_OPTIONS}
-            value={rate}
-            onChange={(playbackRate) => dispatch(settingsChanged({ playbackRate }))}
-          />
-        </ListRow>
+        <ChoiceRow
+          icon="speedometer-outline"
+          label="Speed"
+          options={RATE_OPTIONS}
+          value={rate}
+          onChange={(playbackRate) => dispatch(settingsChanged({ playbackRate }))}
+        />
         <PracticeModeRow
           mode="pauseAfterLine"
           icon="pause-circle-outline"
           label="Pause after each line"
-          description="Press Play when you’re ready"
+          description="Press Play to go on"
         />
         <PracticeModeRow
           mode="shadowing"
           icon="chatbubble-ellipses-outline"
           label="Shadowing"
-          description="Hear a line, then say it aloud"
+          description="Hear a line, then say it"
         />
         {isShadowingOn && (
-          <ListRow icon="repeat-outline" label="Repeats">
-            <ChipGroup
-              label="Repeats"
-              options={REPEAT_OPTIONS}
-              value={repeatCount}
-              onChange={(shadowingRepeatCount) =>
-                dispatch(settingsChanged({ shadowingRepeatCount }))
-              }
-            />
-          </ListRow>
+          <ChoiceRow
+            icon="repeat-outline"
+            label="Repeats"
+            options={REPEAT_OPTIONS}
+            value={repeatCount}
+            onChange={(shadowingRepeatCount) => dispatch(settingsChanged({ shadowingRepeatCount }))}
+          />
         )}
       </ListCard>
+    </View>
+  );
+}
+
+interface ChoiceRowProps<Value> extends ComponentProps<typeof ChipGroup<Value>> {
+  icon: IconName;
+}
+
+/** The chips move under the label when the row is too narrow for both. */
+function ChoiceRow<Value>({ icon, ...chipGroupProps }: ChoiceRowProps<Value>): ReactNode {
+  return (
+    <View style={styles.choiceRow}>
+      <View style={styles.choiceLabel}>
+        <Icon name={icon} />
+        <AppText>{chipGroupProps.label}</AppText>
+      </View>
+      <ChipGroup {...chipGroupProps} />
     </View>
   );
 }
@@ -86,4 +100,12 @@ function PracticeModeRow({ mode, ...rowProps }: PracticeModeRowProps): ReactNode
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  choiceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  choiceLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });
