@@ -87,7 +87,7 @@ export const FAKE_VIDEO_SCENE = /* HTML */ `
       <rect y="306" width="640" height="54" fill="#8a5a40" />
       <!-- Vendor -->
       <path d="M428 262v-34q0-38 44-38t44 38v34z" fill="#fdf6e7" />
-      <path d="M448 262v-50h48v50z" fill="#3c7464" />
+      <path d="M450 262v-68l6-2v20h32v-20l6 2v68z" fill="#3c7464" />
       <g class="head">
         <circle cx="494" cy="122" r="14" fill="#22252e" />
         <circle cx="474" cy="153" r="34" fill="#22252e" />
@@ -97,13 +97,9 @@ export const FAKE_VIDEO_SCENE = /* HTML */ `
       </g>
       <!-- Stall -->
       <path d="M366 70v200M592 70v200" stroke="#6b432f" stroke-width="8" />
-      <path d="M366 36h226l26 44H340z" fill="#b9503f" />
       <path
-        d="M357 80h246"
-        stroke="#b9503f"
-        stroke-width="35"
-        stroke-linecap="round"
-        stroke-dasharray="0 34.85"
+        d="M366 36h198l19 44a17 17 0 0 1-34 0h-35a17 17 0 0 1-35 0h-35a17 17 0 0 1-35 0h-35a17 17 0 0 1-34 0z"
+        fill="#b9503f"
       />
       <path
         d="M394 36h29l-14 44a17 17 0 0 1-35 0zM451 36h28v44a17 17 0 0 1-35 0zM507 36h29l13 44a17 17 0 0 1-35 0zM564 36h28l26 44a17 17 0 0 1-35 0z"

@@ -7,7 +7,6 @@ export interface FakePlayer {
   getCurrentTime: () => number;
   getPlayerState: () => number;
   getPlaybackRate: () => number;
-  pauseVideo: () => void;
   seekTo: (seconds: number) => void;
   /** The true position, without the steps and staleness of `getCurrentTime`. */
   getExactTimeMs: () => number;
@@ -29,6 +28,7 @@ export function openHeadlessPage(
   onMessage: (messageText: string) => void,
 ): HeadlessPage {
   const timers = new Set<ReturnType<typeof setTimeout>>();
+  const intervals = new Set<ReturnType<typeof setInterval>>();
 
   function startTimeout(callback: () => void, delayMs: number): ReturnType<typeof setTimeout> {
     const timer = setTimeout(callback, delayMs);
@@ -36,9 +36,9 @@ export function openHeadlessPage(
     return timer;
   }
 
-  const intervals = new Set<ReturnType<typeof setInterval>>();
   const pageWindow = createContext({
     Date,
+    document: {},
     setTimeout: startTimeout,
     clearTimeout,
     setInterval: (callback: () => void, delayMs: number) =>

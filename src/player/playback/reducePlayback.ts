@@ -108,9 +108,7 @@ function handleEvent(transition: Transition, event: PlaybackEvent): void {
     case 'playerReported':
       return handleReport(transition, event.report);
     case 'autoplayBlocked':
-      state.isAutoplayBlocked = true;
-      state.shouldPlay = false;
-      return;
+      return awaitTapInPlayer(transition);
     case 'lineSpoken':
       return finishSpokenLine(transition);
     case 'turnTimedOut':
@@ -147,6 +145,14 @@ function attachEngine(
   else if (shouldAutoplay) startPlayback(transition);
   if (!state.shouldPlay) commands.push({ type: 'cue', timeMs: state.positionMs });
   applyRate(transition);
+}
+
+/** Cues the position, so that the tap starts the video there. */
+function awaitTapInPlayer({ state, commands }: Transition): void {
+  state.isAutoplayBlocked = true;
+  state.hasStarted = false;
+  state.shouldPlay = false;
+  commands.push({ type: 'cue', timeMs: state.positionMs });
 }
 
 function finishSpokenLine(transition: Transition): void {

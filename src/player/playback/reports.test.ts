@@ -109,6 +109,16 @@ test('a video that is still buffering for its first play does not count as playi
   expect(controller.getSnapshot().isPlaying).toBe(false);
 });
 
+test('a pause that the player drops while buffering is sent again', () => {
+  const { controller, reportTimes, countCommands } = attachScriptedVideo();
+  reportTimes([0], 'buffering');
+  controller.pausePlayback();
+
+  reportTimes([0], 'playing');
+
+  expect(countCommands('pause')).toBe(2);
+});
+
 test('buffering after a seek does not change Pause back to Play', () => {
   const { controller, recordChanges } = loadTestVideo();
   jest.advanceTimersByTime(2000);

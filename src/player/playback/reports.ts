@@ -35,6 +35,8 @@ function handleStateChange(transition: Transition, previousPlayerState: PlayerSt
   else if (!isAdvancing(state.playerState)) state.shouldPlay = false;
   else if (!state.isVisible) pausePlayback(transition);
   else if (!isAdvancing(previousPlayerState)) handleVideoStart(transition);
+  // A pause sent during buffering may have been dropped.
+  else if (!state.shouldPlay) pausePlayback(transition);
 
   if (state.playerState !== 'playing') return;
   state.isAutoplayBlocked = false;

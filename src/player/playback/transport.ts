@@ -31,7 +31,7 @@ export function playLine({ state, commands, now }: Transition, lineIndex: number
 
 export function startPlayback(transition: Transition): void {
   const { state } = transition;
-  if (!state.isVisible || !state.engineKind || isRunning(state)) return;
+  if (!state.isVisible || !state.engineKind || (state.hasStarted && isRunning(state))) return;
   const isTurnInterrupted = state.lineStop !== null && state.options.practiceMode === 'shadowing';
   if (isTurnInterrupted || (state.isLooping && state.isLineFinished)) {
     playLine(transition, state.lineIndex);

@@ -3,6 +3,7 @@ import { buildFakeApiScript } from '../../../dev/fakes/player/fakeIframeApi';
 import { openHeadlessPage } from '../../../dev/fakes/player/headlessPage';
 import { buildPlayerPage, buildYouTubeApiScript, PLAYER_ORIGIN } from './playerPage';
 import { buildLesson } from '@/testing/factories';
+import { loadTestVideo, PLAYER_STATE_CODES } from '@/testing/playbackHarness';
 
 function getPlayerOptions(videoId: string) {
   const apiScript = buildFakeApiScript(20, 'none');
@@ -31,6 +32,16 @@ test.each(['</script><script>window.YT = null;</script>', '"; throw 1; //', '<!-
     expect(getPlayerOptions(videoId).videoId).toBe(videoId);
   },
 );
+
+test('a hidden page pauses without a command from the app', () => {
+  const { page, player } = loadTestVideo();
+  jest.advanceTimersByTime(1000);
+
+  page.injectJavaScript('document.hidden = true; document.onvisibilitychange();');
+  jest.advanceTimersByTime(10);
+
+  expect(player.getPlayerState()).toBe(PLAYER_STATE_CODES.paused);
+});
 
 test('the production page defines its callback before it loads the IFrame API', () => {
   const apiScript = buildYouTubeApiScript(buildLesson());

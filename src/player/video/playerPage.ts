@@ -14,7 +14,7 @@ export function buildGlobalScript(name: string, value: object): string {
   return `<script>window.${name} = ${JSON.stringify(value).replace(/</g, '\\u003c')};</script>`;
 }
 
-// The script relays commands and reports and holds no playback rule.
+// The script relays commands and reports. The playback rules are in src/player/playback.
 const PAGE_SCRIPT = /* HTML */ `
   <script>
     const REPORT_INTERVAL_MS = 250;
@@ -71,6 +71,11 @@ const PAGE_SCRIPT = /* HTML */ `
     };
 
     window.runCommand = (command) => commandHandlers[command.type](command);
+
+    // Android can hold back the app's pause command until the app is in the foreground again.
+    document.onvisibilitychange = () => {
+      if (document.hidden) player?.pauseVideo?.();
+    };
 
     window.onYouTubeIframeAPIReady = () => {
       player = new window.YT.Player('player', {
