@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from django.db import transaction
 
 from catalog.models import TranscriptLine
+from catalog.selectors import get_lines_using_lemma
 from catalog.services import record_lesson_changes
 from dictionary.annotation import romanise_tokens
 from dictionary.lexicon import load_lexicon
@@ -22,11 +23,11 @@ def apply_lemma_changes(*, previous_meanings: Mapping[str, Sequence[str]]) -> li
         return []
     lexicon = load_lexicon()
     meanings = dict(Lemma.objects.filter(id__in=previous_meanings).values_list("id", "meanings"))
-    lines = [
+    lines = dict.fromkeys(
         line
-        for line in TranscriptLine.objects.select_related("lesson").iterator()
-        if any(token["lemma_id"] in meanings for token in line.tokens)
-    ]
+        for lemma_id in meanings
+        for line in get_lines_using_lemma(lemma_id).select_related("lesson")
+    )
     warnings = []
     for line in lines:
         warnings += _remap_meaning_indexes(line, previous_meanings, meanings)

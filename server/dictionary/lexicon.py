@@ -34,7 +34,7 @@ class Lexicon:
 
     @cached_property
     def word_costs(self) -> dict[str, float]:
-        return build_word_costs(self.romanisations, self.curated_ids)
+        return build_word_costs(self.romanisations, self.proper_noun_ids, self.curated_ids)
 
     @cached_property
     def _sorted_words(self) -> list[str]:

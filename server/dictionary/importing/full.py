@@ -7,12 +7,12 @@ from pathlib import Path
 
 from django.db import transaction
 
-from dictionary.importing.homographs import Homograph, get_consonants, group_homographs
+from dictionary.importing.homographs import Homograph, get_initials, group_homographs
 from dictionary.importing.storage import DictionaryUpdate, lock_lemmas, store_lemmas
 from dictionary.importing.volubilis import read_volubilis
 from dictionary.importing.wikipron import read_wikipron
 from dictionary.lemma_ids import build_lemma_id
-from dictionary.models import Lemma, LemmaSource
+from dictionary.models import Lemma, LemmaSource, PartOfSpeech
 from dictionary.paiboon import format_romanisation, parse_romanisation
 
 # The Word sheet shows these. The others appear under "More definitions".
@@ -34,7 +34,7 @@ def import_dictionary(
 
     report_progress(f"Matching {len(entries):,} headwords with their pronunciations")
     lock_lemmas()
-    stored_lemmas = Lemma.objects.order_by("id").in_bulk()
+    stored_lemmas = Lemma.objects.in_bulk()
     stored_lemmas_by_spelling = defaultdict(list)
     for lemma in stored_lemmas.values():
         stored_lemmas_by_spelling[lemma.thai].append(lemma)
@@ -52,38 +52,49 @@ def import_dictionary(
 def _build_lemmas(
     spelling: str, homographs: Sequence[Homograph], stored_lemmas: Sequence[Lemma]
 ) -> Iterator[Lemma]:
-    """Yield a lemma per homograph: an updated copy of the stored lemma for it, or a new one."""
-    matches = [_find_stored_lemma(homograph, stored_lemmas) for homograph in homographs]
-    default_lemma = next((lemma for lemma in stored_lemmas if lemma.id == spelling), None)
-    # A default lemma that sounds like no homograph is a spoken or corrected form of the first.
-    if matches and matches[0] is None and default_lemma not in matches:
-        matches[0] = default_lemma
-    for index, (homograph, stored_lemma) in enumerate(zip(homographs, matches, strict=True)):
-        if stored_lemma:
-            lemma = copy(stored_lemma)
-        else:
-            romanisation = format_romanisation(homograph.reading)
-            is_homograph = index > 0 or default_lemma is not None
-            lemma_id = build_lemma_id(spelling, romanisation, is_homograph=is_homograph)
-            lemma = Lemma(id=lemma_id, thai=spelling, source=LemmaSource.IMPORTED)
-        _set_imported_fields(lemma, homograph)
-        yield lemma
+    """Yield updated copies of the stored lemmas of each homograph, or a new lemma for it."""
+    matches = [_find_stored_lemmas(homograph, stored_lemmas) for homograph in homographs]
+    # A lemma that sounds like no homograph is a spoken or corrected form of the first.
+    if matches and not any(matches):
+        matches[0] = list(stored_lemmas)
+    for index, (homograph, matched_lemmas) in enumerate(zip(homographs, matches, strict=True)):
+        is_homograph = index > 0 or bool(stored_lemmas)
+        lemmas = [copy(lemma) for lemma in matched_lemmas] or [
+            _create_lemma(spelling, homograph, is_homograph=is_homograph)
+        ]
+        for lemma in lemmas:
+            if lemma.source == LemmaSource.IMPORTED:
+                _set_own_fields(lemma, homograph)
+            else:
+                _set_further_fields(lemma, homograph, is_shared=len(lemmas) > 1)
+            yield lemma
 
 
-def _find_stored_lemma(homograph: Homograph, stored_lemmas: Sequence[Lemma]) -> Lemma | None:
-    for lemma in stored_lemmas:
-        if get_consonants(parse_romanisation(lemma.romanisation)) == get_consonants(
-            homograph.reading
-        ):
-            return lemma
-    return None
+def _find_stored_lemmas(homograph: Homograph, stored_lemmas: Sequence[Lemma]) -> list[Lemma]:
+    initials = get_initials(homograph.reading)
+    return [
+        lemma
+        for lemma in stored_lemmas
+        if get_initials(parse_romanisation(lemma.romanisation)) == initials
+    ]
 
 
-def _set_imported_fields(lemma: Lemma, homograph: Homograph) -> None:
-    if lemma.source != LemmaSource.IMPORTED:
-        lemma.further_senses = homograph.senses
-        lemma.further_classifiers = homograph.classifiers
-        return
+def _create_lemma(spelling: str, homograph: Homograph, *, is_homograph: bool) -> Lemma:
+    romanisation = format_romanisation(homograph.reading)
+    lemma_id = build_lemma_id(spelling, romanisation, is_homograph=is_homograph)
+    return Lemma(id=lemma_id, thai=spelling, source=LemmaSource.IMPORTED)
+
+
+def _set_further_fields(lemma: Lemma, homograph: Homograph, *, is_shared: bool) -> None:
+    """Lemmas that differ only in tone share a homograph, and divide it by part of speech."""
+    parts_of_speech = lemma.meaning_pos if is_shared else PartOfSpeech.values
+    lemma.further_senses = [sense for sense in homograph.senses if sense["pos"] in parts_of_speech]
+    lemma.further_classifiers = (
+        homograph.classifiers if PartOfSpeech.NOUN in parts_of_speech else []
+    )
+
+
+def _set_own_fields(lemma: Lemma, homograph: Homograph) -> None:
     lemma.romanisation = format_romanisation(homograph.reading)
     lemma.tones = [syllable.tone.value for syllable in homograph.reading]
     lemma.meanings = [sense["meaning"] for sense in homograph.senses[:MAX_MEANING_COUNT]]

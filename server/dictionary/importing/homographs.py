@@ -26,7 +26,7 @@ def group_homographs(
         reading = _choose_reading(entry.readings, wikipron_readings)
         if reading is None:
             continue
-        homograph = homographs.setdefault(get_consonants(reading), Homograph(reading))
+        homograph = homographs.setdefault(get_initials(reading), Homograph(reading))
         if all(sense["meaning"] != entry.sense["meaning"] for sense in homograph.senses):
             homograph.senses.append(entry.sense)
         homograph.classifiers = list(dict.fromkeys(homograph.classifiers + entry.classifiers))
@@ -35,7 +35,7 @@ def group_homographs(
     return groups if wikipron_readings else groups[:1]
 
 
-def get_consonants(reading: Reading) -> tuple[str, ...]:
+def get_initials(reading: Reading) -> tuple[str, ...]:
     """Return the initial consonant of each syllable, which tells homographs apart.
 
     Readings that differ only in tone or vowel length are variants of one word.

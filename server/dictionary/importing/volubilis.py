@@ -19,7 +19,7 @@ from dictionary.script import is_thai_word
 COLUMNS = ["THA", "THAIPHON", "ENG", "TYPE", "USAGE", "CLASSIF", "LEVEL"]
 MAX_SYNONYM_COUNT = 3
 
-# The levels of everyday senses. Other senses follow them in file order.
+# The levels of everyday senses. All other levels rank after them.
 LEVEL_RANKS = {"A0": 0, "A1": 1, "A2": 2}
 
 # By the first abbreviation in TYPE.
@@ -69,11 +69,8 @@ class VolubilisEntry(NamedTuple):
 
 def read_volubilis(path: Path) -> dict[str, list[VolubilisEntry]]:
     """Return the entries of each spelling, everyday senses first. Raises DataFileError."""
-    rows = sorted(
-        _read_rows(path), key=lambda row: LEVEL_RANKS.get(row["LEVEL"][:2], len(LEVEL_RANKS))
-    )
     entries = defaultdict(list)
-    for row in rows:
+    for row in sorted(_read_rows(path), key=_rank_row):
         meaning = _format_meaning(row["ENG"], row["USAGE"])
         if not meaning:
             continue
@@ -103,6 +100,11 @@ def _read_rows(path: Path) -> Iterator[dict[str, str]]:
     indexes = {column: header.index(column) for column in COLUMNS}
     for row in rows[2:]:
         yield {column: " ".join(str(row[index]).split()) for column, index in indexes.items()}
+
+
+def _rank_row(row: dict[str, str]) -> tuple[int, bool]:
+    """Order by level. Within a level, senses with a usage label such as "obsolete" come last."""
+    return LEVEL_RANKS.get(row["LEVEL"][:2], len(LEVEL_RANKS)), bool(row["USAGE"])
 
 
 def _format_meaning(english: str, usage: str) -> str:
