@@ -9,9 +9,11 @@ import { deviceConnectivity } from '@/device/connectivity';
 import { deviceFiles } from '@/device/deviceFiles';
 import { buildYouTubeApiScript } from '@/player/video/playerPage';
 import { deviceSpeech } from '@/pronunciation/speech';
+import { unavailableBilling } from '@/subscription/billing';
 
 const dependencies: AppDependencies = {
   apiUrl: requireHttpsUrl(process.env.EXPO_PUBLIC_API_URL),
+  billing: unavailableBilling,
   buildPlayerApiScript: buildYouTubeApiScript,
   connectivity: deviceConnectivity,
   files: deviceFiles,

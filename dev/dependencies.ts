@@ -7,6 +7,7 @@ import { WebView } from 'react-native-webview';
 
 import { buildSwitchedApiScript } from './fakes/player/switchedPlayerApi';
 import { withSwitchedProcess } from './fakes/player/withSwitchedProcess';
+import { switchedBilling } from './fakes/switchedBilling';
 import { switchedConnectivity } from './fakes/switchedConnectivity';
 import { switchedSpeech } from './fakes/switchedSpeech';
 import { browserFiles } from './preview/browserFiles';
@@ -27,6 +28,7 @@ function getApiUrl(): string {
 
 export const developmentDependencies: AppDependencies = {
   apiUrl: getApiUrl(),
+  billing: switchedBilling,
   buildPlayerApiScript: buildSwitchedApiScript,
   connectivity: switchedConnectivity,
   files: isPreview ? browserFiles : deviceFiles,

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ApiProvider } from '@/api/ApiProvider';
+import { AppSync } from '@/AppSync';
 import { ToastProvider } from '@/components/Toast';
 import { type AppDependencies, DependenciesContext } from '@/dependencies';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -38,6 +39,7 @@ export function App({ dependencies, children }: AppProps): ReactNode {
           <ApiProvider>
             <ToastProvider>
               <StoreProvider>
+                <AppSync />
                 <RootNavigator />
                 {children}
               </StoreProvider>

@@ -6,10 +6,12 @@ import type { Files } from '@/device/files';
 import type { BuildPlayerApiScript } from '@/player/video/playerPage';
 import type { WebViewComponent } from '@/player/video/webViewTypes';
 import type { Speech } from '@/pronunciation/speech';
+import type { Billing } from '@/subscription/billing';
 
 /** What differs between production, development and tests. Each entry point supplies its own. */
 export interface AppDependencies {
   apiUrl: string;
+  billing: Billing;
   buildPlayerApiScript: BuildPlayerApiScript;
   connectivity: Connectivity;
   files: Files;

@@ -9,6 +9,7 @@ import { useReactQueryDevTools } from '@dev-plugins/react-query';
 import { useQueryClient } from '@tanstack/react-query';
 import { Fragment, type ReactNode, useState } from 'react';
 
+import { useSubscriptionSwitch } from '../fakes/switchedBilling';
 import { SWITCH_DEFINITIONS, SWITCH_NAMES } from './switchDefinitions';
 import { updateSwitches, useSwitches } from './switches';
 
@@ -18,6 +19,7 @@ export function DevelopmentPanel(): ReactNode {
   const switches = useSwitches();
   const [isOpen, setIsOpen] = useState(false);
   useReactQueryDevTools(useQueryClient());
+  useSubscriptionSwitch();
 
   if (!isOpen) {
     return (

@@ -5,6 +5,15 @@ export const SWITCHES_STORAGE_KEY = 'development:switches';
 /** The first value of each switch is its default. */
 export const SWITCH_DEFINITIONS = {
   network: { label: 'Network', values: ['online', 'offline'] },
+  subscription: {
+    label: 'Subscription',
+    values: ['none', 'trial', 'yearly', 'monthly', 'expired', 'restorable'],
+  },
+  billingService: { label: 'Billing service', values: ['available', 'slow', 'unavailable'] },
+  purchaseResult: {
+    label: 'Purchase result',
+    values: ['success', 'cancelled', 'refused', 'awaiting approval'],
+  },
   thaiVoice: { label: 'Thai voice', values: ['device', 'simulated', 'missing'] },
   simulatedVideos: { label: 'Simulated videos', values: ['samples', 'all'] },
   playerFault: {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useDependencies } from '@/dependencies';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The client sends no token, so a request identifies an account only if it adds the header. */
 export function useApiClient(): AxiosInstance {

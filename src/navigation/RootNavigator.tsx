@@ -9,6 +9,7 @@ import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { CrashScreen } from '@/screens/CrashScreen';
 import { LessonScreen } from '@/screens/LessonScreen';
+import { PaywallScreen } from '@/screens/PaywallScreen';
 import { WordDetailScreen } from '@/screens/WordDetailScreen';
 import { useColors } from '@/theme';
 
@@ -34,6 +35,11 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
         <Stack.Screen name="WordDetail" component={WordDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>

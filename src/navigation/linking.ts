@@ -16,7 +16,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
     screens: {
       Tabs: { screens: { Lessons: '', Vocab: 'vocab', Review: 'review', Profile: 'profile' } },
       Lesson: { path: 'lessons/:lessonId', parse: { startMs: parseStartMs } },
-      Paywall: { path: 'plus', parse: { startMs: parseStartMs } },
+      Paywall: 'plus',
       WordDetail: 'vocab/:lemmaId',
       ToneGuide: 'tones',
       TonePractice: 'tones/practice',

@@ -19,8 +19,7 @@ export interface LessonParams {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Lesson: LessonParams;
-  /** With params, a purchase continues to that lesson. */
-  Paywall: LessonParams | undefined;
+  Paywall: undefined;
   WordDetail: { lemmaId: string };
   /** Without params, the session takes the due cards. */
   ReviewSession: { lemmaIds: string[] } | undefined;

@@ -2,12 +2,25 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { persistSlice, type SliceStorage } from './persistSlice';
 import { storageStatusSlice } from './storageStatusSlice';
+import { progressSchema, progressSlice } from '@/catalog/progressSlice';
 import { settingsSchema, settingsSlice } from '@/settings/settingsSlice';
+import { entitlementSchema } from '@/subscription/entitlement';
+import { entitlementSlice } from '@/subscription/entitlementSlice';
 import { reduceVocab } from '@/vocab/vocabSlice';
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it
 export function createRootReducer(storage: SliceStorage) {
   return combineReducers({
+    entitlement: persistSlice(storage, {
+      key: entitlementSlice.name,
+      reducer: entitlementSlice.reducer,
+      schema: entitlementSchema,
+    }),
+    progress: persistSlice(storage, {
+      key: progressSlice.name,
+      reducer: progressSlice.reducer,
+      schema: progressSchema,
+    }),
     settings: persistSlice(storage, {
       key: settingsSlice.name,
       reducer: settingsSlice.reducer,

@@ -1,5 +1,6 @@
 import type { Lemma, Lesson, Token, Transcript, TranscriptLine } from '@/api/types';
 import { splitSyllables } from '@/pronunciation/paiboon';
+import type { Entitlement } from '@/subscription/entitlement';
 
 export const TEST_NOW = new Date('2027-01-09T08:00:00Z');
 
@@ -56,6 +57,17 @@ export function buildLesson(overrides: Partial<Lesson> = {}): Lesson {
     coverWord: 'ร้าน',
     creatorName: '',
     creatorUrl: '',
+    ...overrides,
+  };
+}
+
+export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlement {
+  return {
+    active: true,
+    plan: 'yearly',
+    inTrial: false,
+    expiresAt: '2028-01-09T08:00:00.000Z',
+    checkedAt: new Date().toISOString(),
     ...overrides,
   };
 }

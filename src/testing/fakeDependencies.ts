@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { type BillingSwitches, createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
 import { createFakeVideoDependencies } from './fakeVideoHost';
 import type { TokenStorage } from '@/account/tokenStorage';
@@ -54,10 +55,27 @@ function createMemoryTokenStorage(): TokenStorage {
   };
 }
 
+/** A test changes `switches` as the development panel would. */
+function createSwitchedBilling(connectivity: { isOnline: boolean }) {
+  const switches: BillingSwitches = {
+    billingService: 'available',
+    purchaseResult: 'success',
+    subscription: 'none',
+  };
+  const billing = createFakeBilling({
+    getSwitches: () => switches,
+    getIsOnline: () => connectivity.isOnline,
+    setSubscription: (subscription) => void (switches.subscription = subscription),
+  });
+  return { ...billing, switches };
+}
+
 export function createFakeDependencies() {
+  const connectivity = createFakeConnectivity();
   return {
     apiUrl: 'https://api.example.com',
-    connectivity: createFakeConnectivity(),
+    billing: createSwitchedBilling(connectivity),
+    connectivity,
     files: createMemoryFiles(),
     speech: createSimulatedSpeech(),
     tokenStorage: createMemoryTokenStorage(),

@@ -5,9 +5,10 @@ import { Linking } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { advanceTime } from './device';
-import { buildLesson } from './factories';
+import { buildEntitlement, buildLesson } from './factories';
 import { createFakeDependencies, type FakeDependencies } from './fakeDependencies';
 import { startFakeServer } from './fakeServer';
+import { buildSliceEntry } from './sliceEntries';
 import { buildWordEntries } from './wordFactories';
 import type { Lesson, Transcript } from '@/api/types';
 import { App } from '@/App';
@@ -21,6 +22,8 @@ interface RenderAppOptions {
   lessons?: Lesson[];
   transcripts?: Transcript[];
   isOnline?: boolean;
+  /** Activates the subscription in the fake Billing and in the cached entitlement. */
+  isSubscribed?: boolean;
   settings?: Partial<Settings>;
   /** Added to storage before the launch. */
   words?: SavedWord[];
@@ -41,6 +44,7 @@ export async function renderApp({
   lessons = [buildLesson()],
   transcripts = [],
   isOnline = true,
+  isSubscribed = false,
   settings,
   words = [],
   url,
@@ -52,6 +56,10 @@ export async function renderApp({
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url ?? null);
   const storeRef = createRef<AppStore>();
   if (words.length > 0) await AsyncStorage.multiSet(buildWordEntries(words));
+  if (isSubscribed) {
+    dependencies.billing.switches.subscription = 'yearly';
+    await AsyncStorage.setItem(...buildSliceEntry('entitlement', buildEntitlement()));
+  }
 
   render(
     <App dependencies={dependencies}>

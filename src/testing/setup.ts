@@ -2,9 +2,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 
 import { resetDevice } from './device';
 import { TEST_NOW } from './factories';
+import { installFakeSocket } from './FakeSocket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -27,5 +29,7 @@ jest.mock('expo-linking', () => ({ createURL: (path: string) => `siang://${path}
 beforeEach(async () => {
   jest.useFakeTimers({ now: TEST_NOW });
   resetDevice();
+  focusManager.setFocused(undefined);
+  installFakeSocket();
   await AsyncStorage.clear();
 });

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GridRow } from './GridRow';
+import { useColumnCount } from './useColumnCount';
+import { Skeleton } from '@/components/Skeleton';
+import { radii, spacing } from '@/theme';
+
+const ROW_COUNT = 7;
+
+export function CatalogSkeleton(): ReactNode {
+  const columnCount = useColumnCount();
+  const cardHeight = columnCount > 1 ? 210 : 94;
+  return (
+    <View accessible role="progressbar" aria-label="Loading lessons" style={styles.skeleton}>
+      <View style={styles.heading}>
+        <Skeleton width={110} height={24} />
+      </View>
+      {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
+        <GridRow
+          key={rowIndex}
+          columnCount={columnCount}
+          renderCell={() => <Skeleton height={cardHeight} borderRadius={radii.row} />}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, overflow: 'hidden' },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

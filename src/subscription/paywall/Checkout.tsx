@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { hasBillingErrorCode, type Plan } from '../billing';
+import { AWAITING_APPROVAL_MESSAGE, describeBillingError } from '../messages';
+import { formatPlanTerms } from '../planTerms';
+import type { PurchaseMutation } from '../usePurchases';
+import { useLegalUrls } from '@/api/useLegalUrls';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { InlineAlert } from '@/components/InlineAlert';
+import { TextLink } from '@/components/TextLink';
+import { useShowToast } from '@/components/Toast';
+import { spacing } from '@/theme';
+
+interface CheckoutProps {
+  /** Undefined until the plans have loaded. */
+  plan: Plan | undefined;
+  purchase: PurchaseMutation;
+  disabled: boolean;
+  onCancel: () => void;
+}
+
+/** The selected plan's renewal terms, Subscribe with its result, and the legal links. */
+export function Checkout({ plan, purchase, disabled, onCancel }: CheckoutProps): ReactNode {
+  const showToast = useShowToast();
+  const { termsUrl, privacyUrl } = useLegalUrls();
+  const hasFailed = purchase.isError && !hasBillingErrorCode(purchase.error, 'cancelled');
+  const isAwaitingApproval = purchase.isSuccess && !purchase.data.active;
+
+  function handleError(error: Error): void {
+    if (!hasBillingErrorCode(error, 'cancelled')) return;
+    showToast('Purchase cancelled');
+    onCancel();
+  }
+
+  return (
+    <View style={styles.checkout}>
+      {hasFailed && <InlineAlert align="center" message={describeBillingError(purchase.error)} />}
+      {isAwaitingApproval && (
+        <InlineAlert align="center" color="text" message={AWAITING_APPROVAL_MESSAGE} />
+      )}
+      {plan && (
+        <AppText variant="caption" color="textMuted" align="center">
+          {formatPlanTerms(plan).renewal}
+        </AppText>
+      )}
+      <View>
+        <Button
+          label="Subscribe"
+          isBusy={purchase.isPending}
+          disabled={disabled || !plan}
+          onPress={() => plan && purchase.mutate(plan.id, { onError: handleError })}
+        />
+        <View style={styles.links}>
+          <TextLink label="Terms of Use" url={termsUrl} />
+          <TextLink label="Privacy Policy" url={privacyUrl} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkout: { gap: spacing.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+  },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PlanId } from '../billing';
+import { useIsBillingBusy, usePurchase, useRestore } from '../usePurchases';
+import { Checkout } from './Checkout';
+import { FreeVideoLink } from './FreeVideoLink';
+import { PaywallLayout } from './PaywallLayout';
+import { PlanPicker } from './PlanPicker';
+import { usePlans } from './usePlans';
+import type { Lesson } from '@/api/types';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { spacing } from '@/theme';
+
+/** A purchase only changes the entitlement. The screen that renders the Paywall reacts to that. */
+export function Paywall({ requestedLesson }: { requestedLesson?: Lesson }): ReactNode {
+  const navigation = useNavigation();
+  const plansQuery = usePlans();
+  const purchase = usePurchase();
+  const restore = useRestore();
+  const isBusy = useIsBillingBusy();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
+  const plans = plansQuery.data ?? [];
+  const plan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const closePaywall = () => navigation.goBack();
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <IconButton icon="close" label="Close" onPress={closePaywall} />
+        <Button
+          label="Restore"
+          variant="plain"
+          isBusy={restore.isPending}
+          disabled={isBusy}
+          onPress={() => restore.mutate()}
+        />
+      </View>
+      <PaywallLayout
+        plans={
+          <PlanPicker
+            plansQuery={plansQuery}
+            selectedPlanId={plan?.id}
+            disabled={isBusy}
+            onSelect={setSelectedPlanId}
+          />
+        }
+        checkout={
+          <Checkout plan={plan} purchase={purchase} disabled={isBusy} onCancel={closePaywall} />
+        }
+        videoLink={requestedLesson && <FreeVideoLink lesson={requestedLesson} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+});
