@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { linking } from './linking';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useUnfoldDetection } from '@/player/layout/useUnfoldDetection';
 import { CrashScreen } from '@/screens/CrashScreen';
 import { LessonScreen } from '@/screens/LessonScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
@@ -25,6 +26,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator(): ReactNode {
+  useUnfoldDetection();
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={linking}>
       <Stack.Navigator

@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { persistSlice, type SliceStorage } from './persistSlice';
 import { storageStatusSlice } from './storageStatusSlice';
 import { progressSchema, progressSlice } from '@/catalog/progressSlice';
+import { layoutSlice, layoutStateSchema } from '@/player/layout/layoutSlice';
 import { settingsSchema, settingsSlice } from '@/settings/settingsSlice';
 import { entitlementSchema } from '@/subscription/entitlement';
 import { entitlementSlice } from '@/subscription/entitlementSlice';
@@ -20,6 +21,11 @@ export function createRootReducer(storage: SliceStorage) {
       key: progressSlice.name,
       reducer: progressSlice.reducer,
       schema: progressSchema,
+    }),
+    layout: persistSlice(storage, {
+      key: layoutSlice.name,
+      reducer: layoutSlice.reducer,
+      schema: layoutStateSchema,
     }),
     settings: persistSlice(storage, {
       key: settingsSlice.name,
