@@ -14,9 +14,18 @@ interface ChipProps extends Omit<PressableSurfaceProps, 'children'> {
   role: 'radio' | 'switch' | 'button';
   isChecked?: boolean;
   icon?: IconName;
+  /** Shows only `icon` and keeps the label for screen readers. */
+  isLabelHidden?: boolean;
 }
 
-export function Chip({ label, isChecked, icon, style, ...pressableProps }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isChecked,
+  icon,
+  isLabelHidden = false,
+  style,
+  ...pressableProps
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const labelColor = isChecked ? 'onPrimary' : 'text';
   return (
@@ -28,9 +37,11 @@ export function Chip({ label, isChecked, icon, style, ...pressableProps }: ChipP
       style={[styles.chip, isChecked && styles.checked, style]}
     >
       {icon && <Icon name={icon} size={16} color={labelColor} />}
-      <AppText variant="captionStrong" color={labelColor} numberOfLines={1}>
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="captionStrong" color={labelColor} numberOfLines={1}>
+          {label}
+        </AppText>
+      )}
     </PressableSurface>
   );
 }

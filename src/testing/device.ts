@@ -1,5 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, Dimensions } from 'react-native';
+import {
+  AppState,
+  type AppStateStatus,
+  BackHandler,
+  Dimensions,
+  Linking,
+  View,
+} from 'react-native';
 
 interface Size {
   width: number;
@@ -9,6 +16,7 @@ interface Size {
 const PHONE_SIZE = { width: 390, height: 844 };
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
+let backHandlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
 
 export function setWindowSize(windowSize: Size, screenSize: Size = windowSize): void {
   const scales = { scale: 2, fontScale: 1 };
@@ -27,7 +35,40 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Opens `url` in the running app. */
+export async function openDeepLink(url: string): Promise<void> {
+  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(async () => handleUrl({ url }));
+}
+
+/** Calls the Back handlers from the newest until one handles the press. */
+export async function pressAndroidBack(): Promise<void> {
+  const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
+  await act(async () => [...backHandlers].reverse().some((handler) => handler(event)));
+}
+
+function mockBackButton(): void {
+  backHandlers = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, handler) => {
+    backHandlers.push(handler);
+    return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
+  });
+}
+
+/** Jest has no layout engine. A FlashList measures as 900 pt high and each of its cells as 100. */
+function mockListMeasurements(): void {
+  jest.spyOn(View.prototype, 'measureLayout').mockImplementation(function (
+    this: View,
+    _parent,
+    onSuccess,
+  ) {
+    onSuccess(0, 0, PHONE_SIZE.width, 'index' in this.props ? 100 : 900);
+  });
+}
+
 export function resetDevice(): void {
+  mockBackButton();
+  mockListMeasurements();
   setWindowSize(PHONE_SIZE);
   appStateListeners.clear();
   AppState.currentState = 'active';

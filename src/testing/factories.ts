@@ -1,4 +1,11 @@
-import type { Lemma, Lesson, Token, Transcript, TranscriptLine } from '@/api/types';
+import type {
+  DictionaryEntry,
+  Lemma,
+  Lesson,
+  Token,
+  Transcript,
+  TranscriptLine,
+} from '@/api/types';
 import { splitSyllables } from '@/pronunciation/paiboon';
 import type { Entitlement } from '@/subscription/entitlement';
 
@@ -107,5 +114,19 @@ export function buildTranscript(
     transcriptVersion: lesson.transcriptVersion,
     lines: Array.from({ length: lineCount }, (_, index) => buildLine(lesson.id, index)),
     lemmas: LEMMAS,
+  };
+}
+
+export function buildDictionaryEntry(): DictionaryEntry {
+  const { lessonId, thai, romanisation, english } = buildLine('cafe', 1);
+  return {
+    lemmaId: 'กาแฟ',
+    senses: [
+      { pos: 'noun', meaning: 'coffee' },
+      { pos: 'noun', meaning: 'coffee plant' },
+    ],
+    classifiers: ['แก้ว', 'ถ้วย'],
+    examples: [{ lessonId, lessonTitle: 'Ordering at a café', thai, romanisation, english }],
+    credit: 'Test dictionary',
   };
 }

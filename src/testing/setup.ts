@@ -23,6 +23,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  // Orientation.UNKNOWN: the app then takes the orientation from the screen size.
+  getOrientationAsync: async () => 0,
+  addOrientationChangeListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `siang://${path}` }));
 

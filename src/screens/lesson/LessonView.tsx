@@ -1,20 +1,28 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import type { Lesson } from '@/api/types';
-import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
+import { LessonPlaceholder } from './LessonPlaceholder';
+import { LessonPlayer, type LessonPlayerProps } from './LessonPlayer';
+import type { Transcript } from '@/api/types';
+import { useTranscript } from '@/catalog/useTranscript';
+import { useLessonLayout } from '@/player/layout/useLessonLayout';
 
-interface LessonViewProps {
-  lesson: Lesson;
-  startMs?: number;
-  onProgress: (progress: { lineIndex: number; lineCount: number; startMs: number }) => void;
-  onComplete: () => void;
-}
+type LessonViewProps = Omit<LessonPlayerProps, 'transcript' | 'lessonLayout'>;
 
-export function LessonView({ lesson }: LessonViewProps): ReactNode {
+/** An unlocked lesson. It reads `startMs` once, so another lesson or start needs a new key. */
+export function LessonView(props: LessonViewProps): ReactNode {
+  const lessonLayout = useLessonLayout();
+  const transcriptState = useTranscript(props.lesson);
+  // An edit or a withdrawal must not disturb a lesson that is being played.
+  const [transcript, setTranscript] = useState<Transcript>();
+
+  if (transcript) {
+    return <LessonPlayer {...props} transcript={transcript} lessonLayout={lessonLayout} />;
+  }
+  if (transcriptState.status === 'ready') {
+    setTranscript(transcriptState.transcript);
+    return null;
+  }
   return (
-    <Screen>
-      <StackHeader title={lesson.title} />
-    </Screen>
+    <LessonPlaceholder lesson={props.lesson} state={transcriptState} lessonLayout={lessonLayout} />
   );
 }

@@ -1,0 +1,84 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LineWordsProps } from './lines/LineWords';
+import { TranscriptRow } from './lines/TranscriptRow';
+import { useFollowPlayback } from './lines/useFollowPlayback';
+import { usePressWord } from './usePressWord';
+import type { TranscriptLine } from '@/api/types';
+import { Button } from '@/components/Button';
+import { usePlayback } from '@/player/PlaybackContext';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+
+interface TranscriptListProps extends Pick<LineWordsProps, 'lemmasById' | 'scale'> {
+  lines: TranscriptLine[];
+  /** Scrolled into view when playback ends. */
+  footer: ReactElement;
+}
+
+function getLineKey(line: TranscriptLine): string {
+  return String(line.index);
+}
+
+export function TranscriptList({
+  lines,
+  lemmasById,
+  scale,
+  footer,
+}: TranscriptListProps): ReactNode {
+  const { seekToLine } = usePlayback();
+  const pressWord = usePressWord();
+  const { isFollowing, returnToCurrentLine, listProps } = useFollowPlayback();
+
+  // The list renders every row again when renderLine changes.
+  const renderLine = useCallback<ListRenderItem<TranscriptLine>>(
+    ({ item: line }) => (
+      <TranscriptRow
+        line={line}
+        lemmasById={lemmasById}
+        scale={scale}
+        onPressWord={pressWord}
+        onSeek={() => {
+          seekToLine(line.index);
+          returnToCurrentLine();
+        }}
+      />
+    ),
+    [lemmasById, pressWord, returnToCurrentLine, scale, seekToLine],
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...listProps}
+        testID="transcript"
+        data={lines}
+        keyExtractor={getLineKey}
+        renderItem={renderLine}
+        ListFooterComponent={footer}
+        contentContainerStyle={styles.content}
+      />
+      {!isFollowing && (
+        <Button
+          icon="locate-outline"
+          label="Current line"
+          onPress={returnToCurrentLine}
+          style={styles.returnButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingVertical: 6 },
+  returnButton: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    alignSelf: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    borderRadius: radii.pill,
+  },
+});

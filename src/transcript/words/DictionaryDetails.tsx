@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranscriptSelector } from '../TranscriptStore';
+import { SenseList } from './SenseList';
+import { SheetSection } from './SheetSection';
+import type { DictionaryEntry } from '@/api/types';
+import { AppText } from '@/components/AppText';
+import { ThaiText } from '@/components/ThaiText';
+import { Romanisation } from '@/pronunciation/Romanisation';
+import { spacing } from '@/theme';
+
+interface DictionaryDetailsProps {
+  entry: DictionaryEntry;
+  scale: number;
+}
+
+export function DictionaryDetails({ entry, scale }: DictionaryDetailsProps): ReactNode {
+  // Examples are lesson lines, so any of them may be a line that Focus hides.
+  const isFocusOn = useTranscriptSelector((state) => state.isFocusOn);
+  return (
+    <View style={styles.sections}>
+      <SheetSection label="Dictionary">
+        <SenseList senses={entry.senses} scale={scale} />
+      </SheetSection>
+      {entry.classifiers.length > 0 && (
+        <SheetSection label="Classifiers">
+          <ThaiText variant="thaiSmall" scale={scale}>
+            {entry.classifiers.join(', ')}
+          </ThaiText>
+        </SheetSection>
+      )}
+      {entry.examples.length > 0 && (
+        <SheetSection label="Examples">
+          {entry.examples.map((example, index) => (
+            <View key={index}>
+              <ThaiText variant="thaiSmall" scale={scale}>
+                {example.thai}
+              </ThaiText>
+              <Romanisation text={example.romanisation} scale={scale} />
+              {!isFocusOn && example.english !== '' && (
+                <AppText scale={scale}>{example.english}</AppText>
+              )}
+              <AppText variant="caption" color="textMuted">
+                {example.lessonTitle}
+              </AppText>
+            </View>
+          ))}
+        </SheetSection>
+      )}
+      <AppText variant="caption" color="textMuted">
+        {entry.credit}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ sections: { gap: spacing.lg } });

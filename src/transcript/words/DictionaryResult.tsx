@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DictionaryDetails } from './DictionaryDetails';
+import type { DictionaryEntry } from '@/api/types';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Skeleton } from '@/components/Skeleton';
+import { spacing } from '@/theme';
+
+interface DictionaryResultProps {
+  query: UseQueryResult<DictionaryEntry>;
+  scale: number;
+}
+
+export function DictionaryResult({ query, scale }: DictionaryResultProps): ReactNode {
+  if (query.data) return <DictionaryDetails entry={query.data} scale={scale} />;
+  if (query.isFetching) {
+    return (
+      <View accessible role="progressbar" aria-label="Loading definitions" style={styles.skeleton}>
+        <Skeleton width="30%" height={14} />
+        <Skeleton width="85%" height={18} />
+        <Skeleton width="60%" height={18} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.note}>
+      <Icon name="cloud-offline-outline" size={18} color="textMuted" />
+      <AppText role="alert" aria-live="polite" color="textMuted">
+        Unavailable offline
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.sm },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

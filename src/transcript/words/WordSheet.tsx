@@ -1,0 +1,106 @@
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { selectIsEnglishHidden } from '../transcriptSlice';
+import { useTranscriptSelector } from '../TranscriptStore';
+import { DictionaryResult } from './DictionaryResult';
+import { SaveButton } from './SaveButton';
+import { SenseList } from './SenseList';
+import { orderSenses } from './senses';
+import { SheetSection } from './SheetSection';
+import { useDictionaryEntry } from './useDictionaryEntry';
+import { WordHeading } from './WordHeading';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { PaneSheet } from '@/components/PaneSheet';
+import { SectionLabel } from '@/components/SectionLabel';
+import { usePlayback } from '@/player/PlaybackContext';
+import { SourceLine } from '@/pronunciation/SourceLine';
+import { ToneTiles } from '@/pronunciation/ToneTiles';
+import { useSetting } from '@/settings/useSetting';
+import { MIN_TOUCH_TARGET } from '@/theme';
+import type { WordSource } from '@/vocab/saveWords';
+
+const SHEET_HEIGHT = 450;
+// In a shorter pane, smaller headings keep the meaning in view.
+const MIN_REGULAR_PANE_HEIGHT = 340;
+
+interface WordSheetProps {
+  word: WordSource;
+  paneHeight: number;
+  onClose: () => void;
+}
+
+export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactNode {
+  const { line, token, lemma } = word;
+  const scale = useSetting('textScale');
+  const { suspendPlayback } = usePlayback();
+  const isEnglishHidden = useTranscriptSelector((state) =>
+    selectIsEnglishHidden(state, line.index),
+  );
+  const entryQuery = useDictionaryEntry(lemma.id);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [fittingSense, ...otherSenses] = orderSenses(lemma, token.meaningIndex);
+  const isCompact = paneHeight < MIN_REGULAR_PANE_HEIGHT * scale;
+
+  function scrollToResult({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
+
+  const footer = (
+    <>
+      {!entryQuery.data && (
+        <Button
+          label="More definitions"
+          variant="secondary"
+          disabled={entryQuery.isFetching}
+          onPress={() => void entryQuery.refetch()}
+          style={[styles.moreButton, isCompact && styles.compactButton]}
+        />
+      )}
+      <SaveButton word={word} style={[styles.saveButton, isCompact && styles.compactButton]} />
+    </>
+  );
+
+  return (
+    <PaneSheet
+      label="Word"
+      maxHeight={SHEET_HEIGHT * scale}
+      header={<WordHeading lemma={lemma} isCompact={isCompact} scale={scale} />}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+      onClose={onClose}
+    >
+      <View>
+        <SectionLabel>{fittingSense?.pos}</SectionLabel>
+        <AppText variant={isCompact ? 'sectionTitle' : 'headline'} scale={scale}>
+          {fittingSense?.meaning}
+        </AppText>
+        <SenseList senses={otherSenses} scale={scale} />
+      </View>
+      <ToneTiles romanisation={lemma.romanisation} scale={scale} />
+      <SheetSection label="From this line">
+        <SourceLine
+          thai={line.thai}
+          english={isEnglishHidden ? '' : line.english}
+          startChar={token.startChar}
+          endChar={token.endChar}
+          scale={scale}
+          onBeforeSpeak={suspendPlayback}
+        />
+      </SheetSection>
+      {(entryQuery.isFetching || entryQuery.isFetched) && (
+        <View onLayout={scrollToResult}>
+          <DictionaryResult query={entryQuery} scale={scale} />
+        </View>
+      )}
+    </PaneSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  moreButton: { flexShrink: 1 },
+  saveButton: { flexGrow: 1 },
+  compactButton: { minHeight: MIN_TOUCH_TARGET },
+});

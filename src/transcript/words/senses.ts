@@ -1,0 +1,21 @@
+import type { DictionaryEntry, Lemma } from '@/api/types';
+
+export type Sense = DictionaryEntry['senses'][number];
+
+/** The lemma's senses, with the one at `meaningIndex` first. */
+export function orderSenses(lemma: Lemma, meaningIndex: number): Sense[] {
+  const senses = lemma.meanings.map((meaning, index) => ({
+    meaning,
+    pos: lemma.meaningPos[index] ?? lemma.pos,
+  }));
+  const fittingSenses = senses.splice(meaningIndex, 1);
+  return [...fittingSenses, ...senses];
+}
+
+export function groupSensesByPos(senses: Sense[]): { pos: string; meanings: string[] }[] {
+  const partsOfSpeech = new Set(senses.map((sense) => sense.pos));
+  return Array.from(partsOfSpeech, (pos) => ({
+    pos,
+    meanings: senses.filter((sense) => sense.pos === pos).map((sense) => sense.meaning),
+  }));
+}
