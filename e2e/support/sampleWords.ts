@@ -1,7 +1,7 @@
+import { addHours } from 'date-fns/addHours';
 import { TEST_NOW } from '@/testing/factories';
 import { buildReviewLog, buildSavedWord } from '@/testing/wordFactories';
 import type { SavedWord } from '@/vocab/savedWord';
-import { addHours } from 'date-fns/addHours';
 
 function getTimestamp(dayOffset: number): string {
   return addHours(TEST_NOW, dayOffset * 24).toISOString();

@@ -11,6 +11,8 @@ interface ListRowProps {
   label: string;
   description?: string;
   isDestructive?: boolean;
+  /** The row acts at once and opens nothing, so it has no chevron. */
+  isImmediate?: boolean;
   disabled?: boolean;
   /** Makes the whole row a button. */
   onPress?: () => void;
@@ -23,12 +25,13 @@ export function ListRow({
   label,
   description,
   isDestructive = false,
+  isImmediate = false,
   disabled,
   onPress,
   children,
 }: ListRowProps): ReactNode {
   const labelColor = isDestructive ? 'danger' : 'text';
-  const hasChevron = onPress && !isDestructive && !children;
+  const hasChevron = onPress && !isDestructive && !isImmediate && !children;
   const content = (
     <>
       <Icon name={icon} color={labelColor} />

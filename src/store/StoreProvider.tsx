@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { type Persistor, persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -62,7 +63,7 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
         icon="alert-circle-outline"
         message="Some of your settings or lesson progress couldn't be read. Nothing has been changed."
       >
-        <Button label="Retry" onPress={retryRead} />
+        <Button label="Retry" onPress={retryRead} style={styles.retryButton} />
         <Button
           label="Continue without them"
           variant="plain"
@@ -78,3 +79,7 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
     </Provider>
   );
 }
+
+const styles = StyleSheet.create({
+  retryButton: { minWidth: 220 },
+});

@@ -3,10 +3,10 @@ import { act } from '@testing-library/react-native';
 import { type BillingSwitches, createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
 import { createFakeVideoDependencies } from './fakeVideoHost';
+import { createMemoryFiles } from './memoryFiles';
 import type { TokenStorage } from '@/account/tokenStorage';
 import type { AppDependencies } from '@/dependencies';
 import type { Connectivity } from '@/device/connectivity';
-import type { Files, SharedTextFile } from '@/device/files';
 
 function createFakeConnectivity() {
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -23,27 +23,6 @@ function createFakeConnectivity() {
     },
   };
   return connectivity satisfies Connectivity;
-}
-
-export function createMemoryFiles() {
-  const textByPath = new Map<string, string>();
-  const sharedFiles: SharedTextFile[] = [];
-  const files: Files = {
-    readText: async (path) => textByPath.get(path) ?? null,
-    writeText: async (path, text) => void textByPath.set(path, text),
-    listDirectory: async (path) =>
-      [...textByPath.keys()]
-        .filter((filePath) => filePath.startsWith(`${path}/`))
-        .map((filePath) => filePath.slice(path.length + 1)),
-    deleteFile: async (path) => void textByPath.delete(path),
-    shareFile: async (file) => void sharedFiles.push(file),
-    pickFile: async () => null,
-    async deleteAllFiles() {
-      textByPath.clear();
-      sharedFiles.length = 0;
-    },
-  };
-  return { ...files, textByPath, sharedFiles };
 }
 
 function createMemoryTokenStorage(): TokenStorage {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { TEST_NOW } from './factories';
 import { splitSyllables } from '@/pronunciation/paiboon';
@@ -65,4 +66,11 @@ export function buildSavedWord(overrides: Partial<SavedWord> = {}): SavedWord {
 /** What storage holds after `words` have been saved. */
 export function buildWordEntries(words: SavedWord[]): StorageEntry[] {
   return words.flatMap((word) => serialiseWord(word, createWordKey()));
+}
+
+/** One log a minute from `firstReviewedAt`. */
+export function buildReviewLogs(count: number, firstReviewedAt = TEST_NOW): ReviewLog[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildReviewLog({ reviewedAt: addMinutes(firstReviewedAt, index).toISOString() }),
+  );
 }

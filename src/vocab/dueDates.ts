@@ -1,11 +1,17 @@
+import { daysInYear, monthsInYear } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { isSameYear } from 'date-fns/isSameYear';
 
+import { AGAIN_DELAY_MINUTES } from './savedWord';
+import { formatCount } from '@/components/formatCount';
+
 const TIME_OF_DAY_LIMIT_HOURS = 24;
 const RELATIVE_DATE_LIMIT_DAYS = 14;
+const INTERVAL_LIMIT_DAYS = 60;
+const INTERVAL_LIMIT_MONTHS = 24;
 
 /** "2 Feb", or "2 Feb 2028" in another year than that of `now`. */
 export function formatShortDate(timestamp: string, now: Date): string {
@@ -41,4 +47,15 @@ export function formatDueDate(dueAt: string, now: Date): string {
 /** For the end of a sentence: "now", "today at 14:30", "tomorrow", "in 3 days", "on 2 Feb". */
 export function formatDuePhrase(dueAt: string, now: Date): string {
   return describeDueDate(dueAt, now).phrase;
+}
+
+/** "10 min", "3 days", "5 months", "2 years". */
+export function formatInterval(intervalDays: number): string {
+  if (intervalDays === 0) return `${AGAIN_DELAY_MINUTES} min`;
+  if (intervalDays < INTERVAL_LIMIT_DAYS) return formatCount(Math.round(intervalDays), 'day');
+  const intervalYears = intervalDays / daysInYear;
+  const monthCount = Math.round(intervalYears * monthsInYear);
+  return monthCount < INTERVAL_LIMIT_MONTHS
+    ? formatCount(monthCount, 'month')
+    : formatCount(Math.round(intervalYears), 'year');
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { TONES } from '@/pronunciation/tones';
 import type { Migration } from '@/store/migrations';
+import type { ColorName } from '@/theme';
 
 export const GRADES = ['again', 'hard', 'good', 'easy'] as const;
 export const GRADE_LABELS: Record<Grade, string> = {
@@ -10,6 +11,14 @@ export const GRADE_LABELS: Record<Grade, string> = {
   good: 'Good',
   easy: 'Easy',
 };
+export const GRADE_COLORS: Record<Grade, ColorName> = {
+  again: 'danger',
+  hard: 'low',
+  good: 'rising',
+  easy: 'high',
+};
+/** When a word with an interval of 0 days is due after Again. */
+export const AGAIN_DELAY_MINUTES = 10;
 export const EASE_RANGE = { min: 1.3, max: 3 };
 export const MAX_INTERVAL_DAYS = 36_500;
 export const MAX_NOTE_LENGTH = 500;
@@ -31,38 +40,41 @@ const reviewLogSchema = z.object({
   newIntervalDays: intervalDaysSchema,
 });
 
-export const savedWordSchema = z.object({
-  id: z.uuid(),
-  lemmaId: z.string(),
-  thai: z.string(),
-  romanisation: z.string(),
-  tones: z.array(z.enum(TONES)),
-  /** The meaning that fits the source line. `pos` is its part of speech. */
-  meaning: z.string(),
-  pos: z.string(),
-  /** Every meaning of the lemma, in dictionary order. */
-  senses: z.array(z.object({ pos: z.string(), meaning: z.string() })),
-  sourceLessonId: z.string(),
-  sourceLineIndex: nonNegativeIntegerSchema,
-  /** A copy, because a new transcriptVersion can change or renumber lines. */
-  sourceLine: z.object({
+// Compiled, because every word and log is validated at each launch.
+export const savedWordSchema = z.compile(
+  z.object({
+    id: z.uuid(),
+    lemmaId: z.string(),
     thai: z.string(),
-    english: z.string(),
-    startMs: nonNegativeIntegerSchema,
-    startChar: nonNegativeIntegerSchema,
-    endChar: nonNegativeIntegerSchema,
+    romanisation: z.string(),
+    tones: z.array(z.enum(TONES)),
+    /** The meaning that fits the source line. `pos` is its part of speech. */
+    meaning: z.string(),
+    pos: z.string(),
+    /** Every meaning of the lemma, in dictionary order. */
+    senses: z.array(z.object({ pos: z.string(), meaning: z.string() })),
+    sourceLessonId: z.string(),
+    sourceLineIndex: nonNegativeIntegerSchema,
+    /** A copy, because a new transcriptVersion can change or renumber lines. */
+    sourceLine: z.object({
+      thai: z.string(),
+      english: z.string(),
+      startMs: nonNegativeIntegerSchema,
+      startChar: nonNegativeIntegerSchema,
+      endChar: nonNegativeIntegerSchema,
+    }),
+    note: z.string().max(MAX_NOTE_LENGTH),
+    status: z.enum(['review', 'known']),
+    createdAt: timestampSchema,
+    ease: z.number().min(EASE_RANGE.min).max(EASE_RANGE.max),
+    intervalDays: intervalDaysSchema,
+    dueAt: timestampSchema,
+    reps: nonNegativeIntegerSchema,
+    lapses: nonNegativeIntegerSchema,
+    /** Oldest first. */
+    logs: z.array(reviewLogSchema),
   }),
-  note: z.string().max(MAX_NOTE_LENGTH),
-  status: z.enum(['review', 'known']),
-  createdAt: timestampSchema,
-  ease: z.number().min(EASE_RANGE.min).max(EASE_RANGE.max),
-  intervalDays: intervalDaysSchema,
-  dueAt: timestampSchema,
-  reps: nonNegativeIntegerSchema,
-  lapses: nonNegativeIntegerSchema,
-  /** Oldest first. */
-  logs: z.array(reviewLogSchema),
-});
+);
 
 export type Grade = (typeof GRADES)[number];
 export type ReviewLog = z.infer<typeof reviewLogSchema>;

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DueBadge } from '../DueBadge';
-import { formatShortDate, formatTimeOfDay } from '../dueDates';
-import { GRADE_LABELS, type ReviewLog, type SavedWord } from '../savedWord';
+import { formatInterval, formatShortDate, formatTimeOfDay } from '../dueDates';
+import { GRADE_COLORS, GRADE_LABELS, type ReviewLog, type SavedWord } from '../savedWord';
 import { useNow } from '../useNow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -18,13 +18,15 @@ function HistoryRow({ log, now }: { log: ReviewLog; now: Date }): ReactNode {
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{GRADE_LABELS[log.grade]}</AppText>
+        <AppText variant="bodyStrong" color={GRADE_COLORS[log.grade]}>
+          {GRADE_LABELS[log.grade]}
+        </AppText>
         <AppText variant="caption" color="textMuted">
           {formatShortDate(log.reviewedAt, now)}, {formatTimeOfDay(log.reviewedAt)}
         </AppText>
       </View>
       <AppText variant="caption" color="textSecondary">
-        Next in {formatCount(Math.round(log.newIntervalDays), 'day')}
+        Next in {formatInterval(log.newIntervalDays)}
       </AppText>
     </View>
   );

@@ -23,6 +23,7 @@ export function WordActions({ word, onDeleted }: WordActionsProps): ReactNode {
     <>
       <ListCard>
         <ListRow
+          isImmediate
           icon={icon}
           label={label}
           description={STATUS_DESCRIPTIONS[word.status]}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StatusFilter } from './searchWords';
@@ -9,6 +9,7 @@ import { TextField } from '@/components/TextField';
 import { spacing } from '@/theme';
 
 const MAX_QUERY_LENGTH = 100;
+const FULL_PLACEHOLDER_MIN_WIDTH = 360;
 
 const STATUS_OPTIONS: ChipOption<StatusFilter>[] = [
   { value: 'all', label: 'All' },
@@ -18,14 +19,22 @@ const STATUS_OPTIONS: ChipOption<StatusFilter>[] = [
 
 export function SearchControls({ search }: { search: WordSearch }): ReactNode {
   const { query, setQuery, statusFilter, setStatusFilter } = search;
+  const [isNarrow, setIsNarrow] = useState(false);
   return (
-    <View style={styles.controls}>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setIsNarrow(nativeEvent.layout.width < FULL_PLACEHOLDER_MIN_WIDTH)
+      }
+      style={styles.controls}
+    >
       <TextField
         isLabelHidden
         label="Search saved words"
         role="searchbox"
         icon="search"
-        placeholder="Search Thai, romanisation or English"
+        placeholder={
+          isNarrow ? 'Thai, romanisation or English' : 'Search Thai, romanisation or English'
+        }
         value={query}
         onChangeText={setQuery}
         maxLength={MAX_QUERY_LENGTH}

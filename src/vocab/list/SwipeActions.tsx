@@ -27,13 +27,18 @@ function SwipeAction({ label, icon, variant, onPress }: SwipeActionProps): React
 }
 
 interface SwipeActionsProps {
+  isRevealed: boolean;
   knownToggle: KnownToggle;
   onDelete: () => void;
   closeRow: () => void;
 }
 
-/** Hidden from screen readers, which get the same actions from the row. */
-export function SwipeActions({ knownToggle, onDelete, closeRow }: SwipeActionsProps): ReactNode {
+export function SwipeActions({
+  isRevealed,
+  knownToggle,
+  onDelete,
+  closeRow,
+}: SwipeActionsProps): ReactNode {
   const styles = useStyles();
 
   function runAction(action: () => void): void {
@@ -41,8 +46,10 @@ export function SwipeActions({ knownToggle, onDelete, closeRow }: SwipeActionsPr
     action();
   }
 
+  // Swipeable measures this width when a drag starts, before the buttons are mounted.
+  if (!isRevealed) return <View style={styles.actions} />;
   return (
-    <View aria-hidden style={styles.actions}>
+    <View style={styles.actions}>
       <SwipeAction
         label={knownToggle.label}
         icon={knownToggle.icon}
@@ -60,9 +67,9 @@ export function SwipeActions({ knownToggle, onDelete, closeRow }: SwipeActionsPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  actions: { flexDirection: 'row' },
+  actions: { width: 168, flexDirection: 'row' },
   action: {
-    width: 84,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -36,7 +37,13 @@ export const WordRow = memo(function WordRow({
   const knownToggle = useKnownToggle(word);
 
   // FlashList recycles a row for another word, which must not appear already swiped.
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [word.lemmaId]);
   useLayoutEffect(() => swipeableRef.current?.reset(), [word.lemmaId]);
+
+  function startSwipe(): void {
+    setIsSwiped(true);
+    onSwipeStart(swipeableRef.current);
+  }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'toggleKnown') knownToggle.toggleKnown();
@@ -48,9 +55,11 @@ export const WordRow = memo(function WordRow({
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => onSwipeStart(swipeableRef.current)}
+        onSwipeableOpenStartDrag={startSwipe}
+        onSwipeableClose={() => setIsSwiped(false)}
         renderRightActions={(_progress, _translation, { close }) => (
           <SwipeActions
+            isRevealed={isSwiped}
             knownToggle={knownToggle}
             onDelete={() => onDelete(word)}
             closeRow={close}
@@ -66,7 +75,7 @@ export const WordRow = memo(function WordRow({
             { name: 'delete', label: 'Delete' },
           ]}
           onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => onOpen(word)}
+          onPress={isSwiped ? undefined : () => onOpen(word)}
           style={styles.row}
         >
           <WordSummary word={word} style={styles.summary} />

@@ -13,7 +13,10 @@ interface SearchEntry {
 }
 
 /** What each spelling from a plain keyboard may stand for in Paiboon. */
-const VOWEL_PATTERNS: Record<string, string> = {
+const PAIBOON_PATTERNS: Record<string, string> = {
+  kh: 'kh?',
+  ph: 'ph?',
+  th: 'th?',
   ae: '(?:ae|ɛ)',
   aw: '(?:aw|ɔ)',
   or: '(?:[oɔ]r|ɔ)',
@@ -25,7 +28,7 @@ const VOWEL_PATTERNS: Record<string, string> = {
   o: '[oɔ]',
   u: '[uʉ]',
 };
-const PLAIN_VOWEL_PATTERN = new RegExp(Object.keys(VOWEL_PATTERNS).join('|'), 'g');
+const PLAIN_SPELLING_PATTERN = new RegExp(Object.keys(PAIBOON_PATTERNS).join('|'), 'g');
 
 // Words are immutable, so a change to one word rebuilds only its own entry.
 const entryCache = new WeakMap<SavedWord, SearchEntry>();
@@ -76,7 +79,10 @@ export async function indexWords(words: readonly SavedWord[]): Promise<void> {
 function buildRomanisationPattern(query: string): RegExp | null {
   const letters = normaliseRomanisation(query);
   if (!/^[a-zɛɔəʉ]+$/.test(letters)) return null;
-  const source = letters.replace(PLAIN_VOWEL_PATTERN, (vowel) => VOWEL_PATTERNS[vowel] ?? vowel);
+  const source = letters.replace(
+    PLAIN_SPELLING_PATTERN,
+    (spelling) => PAIBOON_PATTERNS[spelling] ?? spelling,
+  );
   // A final "a" may be the first half of "ae".
   return new RegExp(source.replace(/a$/, '[aɛ]'));
 }

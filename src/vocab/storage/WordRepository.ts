@@ -8,15 +8,18 @@ import type { KeyValueStorage, StorageEntry } from '@/store/keyValueStorage';
 
 /** Present from when the learner deletes the last word until another word is written. */
 const EMPTIED_KEY = 'vocab:emptied';
+/** Present while the words of a snapshot are being written. */
+const RESTORING_KEY = 'vocab:restoring';
 /** Followed by the key of a damaged word that the learner chose to continue without. */
 const SKIPPED_KEY_PREFIX = 'vocab:skipped:';
 
 export interface StoredVocab {
   words: SavedWord[];
   damagedKeys: string[];
-  /** The `damagedKeys` that have not been passed to `skipDamagedKeys`. */
+  /** The `damagedKeys` that the learner has not yet chosen to continue without. */
   newDamagedKeys: string[];
-  isEmptiedByLearner: boolean;
+  /** Storage is empty although the learner did not empty it, or a restore was interrupted. */
+  mayHaveLostWords: boolean;
 }
 
 interface StoredLemma {
@@ -32,6 +35,7 @@ export class WordRepository {
   private readonly queue = new TaskQueue();
   private readonly storedLemmas = new Map<string, StoredLemma>();
   private hasEmptiedKey = false;
+  private isRestoring = false;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -49,12 +53,13 @@ export class WordRepository {
         for (const key of [wordKey, ...logPageKeys]) lemma.keys.add(key);
       }
       this.hasEmptiedKey = keys.has(EMPTIED_KEY);
+      this.isRestoring = keys.has(RESTORING_KEY);
 
       return {
         words: [...this.storedLemmas.values()].flatMap((lemma) => lemma.word ?? []),
         damagedKeys,
         newDamagedKeys: damagedKeys.filter((key) => !keys.has(SKIPPED_KEY_PREFIX + key)),
-        isEmptiedByLearner: this.hasEmptiedKey,
+        mayHaveLostWords: this.isRestoring || (wordKeys.length === 0 && !this.hasEmptiedKey),
       };
     });
   }
@@ -64,11 +69,17 @@ export class WordRepository {
     return this.queue.runTask(async () => {
       // Removals come first, because they free space on a full disk.
       await this.removeDeletedWords(words);
+      if (this.isRestoring) await this.storage.setItem(RESTORING_KEY, 'true');
+
       const changedWords = [...words.values()].filter(
         (word) => this.storedLemmas.get(word.lemmaId)?.word !== word,
       );
       for (const batch of splitIntoBatches(changedWords)) await this.writeBatch(batch);
 
+      if (this.isRestoring) {
+        await this.storage.removeItem(RESTORING_KEY);
+        this.isRestoring = false;
+      }
       if (this.hasEmptiedKey && words.size > 0) {
         await this.storage.removeItem(EMPTIED_KEY);
         this.hasEmptiedKey = false;
@@ -76,10 +87,19 @@ export class WordRepository {
     });
   }
 
-  async skipDamagedKeys(damagedKeys: string[]): Promise<void> {
-    for (const keys of splitIntoBatches(damagedKeys)) {
-      await this.storage.multiSet(keys.map((key) => [SKIPPED_KEY_PREFIX + key, 'true']));
-    }
+  /** Marks the next `writeWords` as a restore, so that a later read detects an interruption. */
+  beginRestore(): void {
+    this.isRestoring = true;
+  }
+
+  skipDamagedKeys(damagedKeys: string[]): Promise<void> {
+    return this.queue.runTask(async () => {
+      // Until the restore is written, the damaged keys must keep causing the offer of the snapshot.
+      if (this.isRestoring) throw new Error('skipDamagedKeys requires a completed restore');
+      for (const keys of splitIntoBatches(damagedKeys)) {
+        await this.storage.multiSet(keys.map((key) => [SKIPPED_KEY_PREFIX + key, 'true']));
+      }
+    });
   }
 
   waitUntilIdle(): Promise<void> {

@@ -25,8 +25,7 @@ async function findLoadFailure(
     };
   }
 
-  const { words, damagedKeys, isEmptiedByLearner } = storedVocab;
-  if (words.length > 0 || damagedKeys.length > 0 || isEmptiedByLearner) return null;
+  if (!storedVocab.mayHaveLostWords) return null;
   try {
     const snapshot = summariseSnapshot(await snapshotRepository.readSnapshot());
     return snapshot && { reason: 'missing', damagedCount: 0, snapshot };
@@ -34,15 +33,6 @@ async function findLoadFailure(
     // The snapshot may be the only copy, and starting with no words would later replace it.
     return { reason: 'unreadable', damagedCount: 0, snapshot: null };
   }
-}
-
-export function loadVocab(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { snapshotRepository, wordRepository }) => {
-    dispatch(vocabLoadStarted());
-    const storedVocab = await wordRepository.readWords().catch(() => null);
-    const failure = await findLoadFailure(storedVocab, snapshotRepository);
-    dispatch(failure ? vocabLoadFailed(failure) : buildLoadedAction(storedVocab, null));
-  };
 }
 
 function buildLoadedAction(
@@ -53,6 +43,15 @@ function buildLoadedAction(
     words: mergeWords(storedVocab?.words ?? [], snapshot?.words ?? []).words,
     isComplete: storedVocab?.damagedKeys.length === 0,
   });
+}
+
+export function loadVocab(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { snapshotRepository, wordRepository }) => {
+    dispatch(vocabLoadStarted());
+    const storedVocab = await wordRepository.readWords().catch(() => null);
+    const failure = await findLoadFailure(storedVocab, snapshotRepository);
+    dispatch(failure ? vocabLoadFailed(failure) : buildLoadedAction(storedVocab, null));
+  };
 }
 
 /** After a failed load, continues with the readable words. Damaged values stay in storage. */
@@ -66,9 +65,8 @@ export function recoverVocab(options: { shouldRestoreSnapshot: boolean }): AppTh
     }
 
     const storedVocab = await wordRepository.readWords().catch(() => null);
+    if (snapshot) wordRepository.beginRestore();
     dispatch(buildLoadedAction(storedVocab, snapshot));
-    // If the app stops before the restored words are written, it must offer the snapshot again.
-    await wordRepository.waitUntilIdle();
     writer.startWrite('skippedWords', () =>
       wordRepository.skipDamagedKeys(storedVocab?.newDamagedKeys ?? []),
     );

@@ -1,0 +1,36 @@
+import { expect, test } from './support/fixtures';
+import { SAMPLE_WORDS } from './support/sampleWords';
+import { swipeLeft } from './support/swipeLeft';
+
+test.use({ storedData: { words: SAMPLE_WORDS } });
+
+test('a word marked known by a swipe is still known after a reload', async ({ page }) => {
+  await page.goto('/vocab');
+
+  await swipeLeft(page.getByRole('button', { name: /^กาแฟ/ }));
+  await page.getByRole('button', { name: 'Mark known' }).click();
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: /^กาแฟ.*Known$/ })).toBeVisible();
+});
+
+test('swiping a second row closes the first', async ({ page }) => {
+  await page.goto('/vocab');
+  await swipeLeft(page.getByRole('button', { name: /^กาแฟ/ }));
+
+  await swipeLeft(page.getByRole('button', { name: /^อร่อย/ }));
+
+  await expect(page.getByRole('button', { name: 'Return to review' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mark known' })).toHaveCount(0);
+});
+
+test('the focused note stays in view when a keyboard takes half of the window', async ({
+  page,
+}) => {
+  await page.goto('/vocab/กาแฟ');
+  await page.getByLabel('Your note').click();
+
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(page.getByLabel('Your note')).toBeInViewport({ ratio: 1 });
+});
