@@ -3,7 +3,9 @@
 import re
 from dataclasses import replace
 
+from authoring.subtitles.alignment import find_best_index, get_overlap_ms
 from authoring.subtitles.cues import Cue
+from authoring.subtitles.timing import repair_end_times
 
 THAI_LETTER_PATTERN = re.compile(r"[ก-ฺเ-๎]")
 LATIN_LETTER_PATTERN = re.compile(r"[A-Za-z]")
@@ -37,16 +39,29 @@ def get_thai_share(text: str) -> float | None:
 def split_languages(cues: list[Cue]) -> tuple[list[Cue], list[Cue]]:
     """Returns the Thai and the English track of a file.
 
-    Unless most cues have both languages, a Latin row is speech, such as a brand name, and there
-    is no English track.
+    Latin text is a translation if it is shown together with Thai and at least half of the Thai
+    has such text. Otherwise it is speech, such as a brand name, and stays in the Thai track.
     """
     cue_pairs = [split_cue(cue) for cue in cues]
     thai_cues = [thai_cue for thai_cue, _ in cue_pairs if thai_cue.rows]
-    english_cues = [english_cue for _, english_cue in cue_pairs if english_cue.rows]
-    bilingual_count = len(thai_cues) + len(english_cues) - len(cues)
-    if not thai_cues or bilingual_count < MIN_BILINGUAL_CUE_SHARE * len(thai_cues):
+    if not thai_cues:
         return cues, []
-    return thai_cues, english_cues
+    thai_spans = repair_end_times(thai_cues)
+    speech_cues, translation_cues = [], []
+    for thai_cue, english_cue in cue_pairs:
+        if thai_cue.rows:
+            speech_cues.append(thai_cue)
+        if english_cue.rows and (thai_cue.rows or has_overlap(thai_spans, english_cue)):
+            translation_cues.append(english_cue)
+        elif english_cue.rows:
+            speech_cues.append(english_cue)
+    if len(translation_cues) < MIN_BILINGUAL_CUE_SHARE * len(thai_cues):
+        return cues, []
+    return speech_cues, translation_cues
+
+
+def has_overlap(thai_cues: list[Cue], english_cue: Cue) -> bool:
+    return get_overlap_ms(thai_cues[find_best_index(thai_cues, english_cue)], english_cue) > 0
 
 
 def split_cue(cue: Cue) -> tuple[Cue, Cue]:

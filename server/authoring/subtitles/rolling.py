@@ -8,16 +8,26 @@ from authoring.subtitles.cues import Cue
 MAX_SCROLL_GAP_MS = 100
 # YouTube scrolls with a cue of 10 ms that holds only the repeated row.
 MAX_TRANSITION_DURATION_MS = 50
+MIN_SPEECH_DURATION_MS = 250
 
 
 def remove_rolling_duplicates(cues: list[Cue]) -> list[Cue]:
     """Returns `cues`, which are in time order, with each row only in the cue that says it."""
     if not is_rolling_track(cues):
-        return cues
+        return [cue for index, cue in enumerate(cues) if not is_overlap_cue(cues, index)]
     return [cues[0]] + [
         replace(cue, rows=cue.rows[count_repeated_rows(previous_cue, cue) :])
         for previous_cue, cue in pairwise(cues)
     ]
+
+
+def is_overlap_cue(cues: list[Cue], index: int) -> bool:
+    """Converters turn the overlap of two cues into a short cue that has the rows of both."""
+    if not 0 < index < len(cues) - 1:
+        return False
+    previous_cue, cue, next_cue = cues[index - 1 : index + 2]
+    has_both_texts = sorted(cue.rows) == sorted(previous_cue.rows + next_cue.rows)
+    return has_both_texts and cue.duration_ms < MIN_SPEECH_DURATION_MS
 
 
 def is_rolling_track(cues: list[Cue]) -> bool:
@@ -25,10 +35,10 @@ def is_rolling_track(cues: list[Cue]) -> bool:
     scroll_count = 0
     for previous_cue, cue in pairwise(cues):
         row_count = count_repeated_rows(previous_cue, cue)
-        if row_count and 0 < cue.duration_ms <= MAX_TRANSITION_DURATION_MS:
-            return True
         if row_count and any(cue.rows[row_count:]):
             scroll_count += 1
+        elif row_count and 0 < cue.duration_ms <= MAX_TRANSITION_DURATION_MS:
+            return True
     return scroll_count > 0 and scroll_count >= len(cues) / 2
 
 

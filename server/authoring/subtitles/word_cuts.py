@@ -11,8 +11,8 @@ from dictionary.lexicon import Lexicon
 from dictionary.segmentation import segment_words
 
 THAI_RUN_PATTERN = re.compile(r"[ก-ฮะ-ฺเ-ๅ็-๎]+")
-# The repetition and abbreviation marks belong to the word before them.
-TRAILING_MARK_PATTERN = re.compile(r"(?:ๆ|ฯ(?!ลฯ))+")
+# The repetition mark, the abbreviation mark and the น. of a time belong to the word before them.
+TRAILING_MARK_PATTERN = re.compile(r"(?:ๆ|ฯ(?!ลฯ))+|(?<=\d)น\.")
 # Auto-captions clear the screen after a timeout, also in the middle of a slowly spoken word.
 MAX_WORD_GAP_MS = 5000
 # With cuts at this share of its row ends, a file was wrapped by a program, not by a person.
@@ -75,6 +75,8 @@ def concatenate_rows(cues: list[Cue]) -> tuple[str, list[list[int]]]:
 
 def find_word_cuts(text: str, row_ends: set[int], lexicon: Lexicon) -> Iterator[WordCut]:
     for match in THAI_RUN_PATTERN.finditer(text):
+        if row_ends.isdisjoint(range(match.start() + 1, match.end())):
+            continue
         word_start = match.start()
         for word in segment_words(match[0], lexicon):
             for length in range(1, len(word)):

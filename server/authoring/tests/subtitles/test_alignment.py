@@ -54,6 +54,16 @@ def test_thai_and_english_cues_with_the_same_times_are_paired():
     assert read_pairs(build_timed_srt((0, 900, "ชา"), (0, 900, "Tea."))) == [("ชา", "Tea.")]
 
 
+def test_interleaved_tracks_with_different_times_are_paired():
+    text = build_timed_srt((0, 2000, "ชา"), (600, 2400, "Tea."))
+
+    assert read_pairs(text) == [("ชา", "Tea.")]
+
+
+def test_latin_cue_shown_alone_in_a_bilingual_file_is_speech():
+    assert read_pairs(build_srt("ชา\nTea.", "A B C")) == [("ชา", "Tea."), ("A B C", "")]
+
+
 def test_thai_row_of_a_bilingual_cue_may_be_mostly_latin():
     pairs = read_pairs(build_srt("ชอบ Minecraft Dungeons\nI like that game."))
 

@@ -38,6 +38,12 @@ def test_three_row_roll_up_gives_each_line_once():
     assert read_thai(text) == ["ชา", "กาแฟ", "ครับ", "สวัสดี"]
 
 
+def test_overlap_saved_as_its_own_cue_gives_no_line():
+    text = build_timed_srt((0, 2000, "ชา"), (2000, 2100, "กาแฟ\nชา"), (2100, 4000, "กาแฟ"))
+
+    assert read_thai(text) == ["ชา", "กาแฟ"]
+
+
 def test_identical_consecutive_cues_stay_twice():
     assert read_thai(build_srt("ชอบ", "ชอบ")) == ["ชอบ", "ชอบ"]
 

@@ -32,6 +32,10 @@ def test_repetition_mark_stays_with_its_word():
     assert read_thai(build_srt("ช้า", "ๆ ครับ")) == ["ช้าๆ", "ครับ"]
 
 
+def test_time_unit_stays_with_its_number():
+    assert read_thai(build_srt("เปิด 7:00", "น.ทุกวัน")) == ["เปิด 7:00น.", "ทุกวัน"]
+
+
 def test_words_around_a_long_pause_stay_apart():
     assert read_thai(build_timed_srt((0, 1000, "ทำ"), (9000, 10_000, "งาน"))) == ["ทำ", "งาน"]
 
