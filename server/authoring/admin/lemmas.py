@@ -17,6 +17,7 @@ from catalog.selectors import get_lessons_using_lemma
 from dictionary.models import Lemma
 
 MAX_SUMMARY_LENGTH = 80
+MAX_LESSON_LINK_COUNT = 20
 SUMMARY_FIELDS = ["list_further_senses", "source", "render_lessons"]
 
 
@@ -92,5 +93,9 @@ class LemmaAdmin(ModelAdmin):
 
     @admin.display(description="Used in")
     def render_lessons(self, lemma: Lemma) -> str:
-        context = {"lessons": get_lessons_using_lemma(lemma.id)}
+        lessons = list(get_lessons_using_lemma(lemma.id).only("title"))
+        context = {
+            "lessons": lessons[:MAX_LESSON_LINK_COUNT],
+            "omitted_count": len(lessons[MAX_LESSON_LINK_COUNT:]),
+        }
         return render_to_string("authoring/partials/lesson_links.html", context)

@@ -11,13 +11,19 @@ function findElementAtTime(selector, timeMs) {
   );
 }
 
+function isFollowingVideo(player) {
+  return (
+    player.getPlayerState() === YT.PlayerState.PLAYING &&
+    document.getElementById('follow-video').checked
+  );
+}
+
 function highlightActiveLine(player) {
   const timeMs = player.getCurrentTime() * 1000;
   const previousLine = workspace.querySelector('.line[aria-current]');
   const activeLine = findElementAtTime('.line', timeMs);
   const shouldFollow =
-    player.getPlayerState() === YT.PlayerState.PLAYING &&
-    document.getElementById('follow-video').checked &&
+    isFollowingVideo(player) &&
     !workspace.querySelector('.panel, .htmx-request, #request-error:not([hidden])');
 
   if (activeLine !== previousLine) {
@@ -32,7 +38,7 @@ function highlightActiveLine(player) {
   }
 }
 
-function handleClick(player, { target }) {
+function handleClick(player, { target, isTrusted }) {
   const line = target.closest('.line');
   const timeButton = target.closest('[data-time-field]');
   if (timeButton) {
@@ -41,6 +47,9 @@ function handleClick(player, { target }) {
   } else if (line && !target.closest('a, .panel')) {
     player.seekTo(Number(line.dataset.startMs) / 1000, true);
     player.playVideo();
+  } else if (isTrusted && target.matches('.page-link') && isFollowingVideo(player)) {
+    // Otherwise highlightActiveLine would return to the page that is playing.
+    player.seekTo(Number(target.dataset.startMs) / 1000, true);
   }
 }
 

@@ -125,3 +125,10 @@ body {
 .login .bg-cover {
   background-position: center;
 }
+
+/* django-unfold repeats the column names in each cell of its history table at every width. */
+@media (min-width: 64rem) {
+  #content [data-label]::before {
+    display: none;
+  }
+}

@@ -14,6 +14,12 @@
   }
 }
 
+.token.htmx-request,
+.control.htmx-request,
+.htmx-request .control {
+  opacity: 0.6;
+}
+
 .video {
   aspect-ratio: 16 / 9;
   /* YouTube requires a player of at least 200 by 200 pixels. */

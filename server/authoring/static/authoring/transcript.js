@@ -7,6 +7,7 @@ const conflictError = document.getElementById('conflict-error');
 const requestError = document.getElementById('request-error');
 
 let unsavedForm = null;
+let editedLineButtonId = null;
 
 workspace.addEventListener('input', ({ target }) => {
   if (target.matches('.panel :is(textarea, [type=text])')) {
@@ -27,6 +28,7 @@ window.addEventListener('beforeunload', (event) => {
 });
 
 workspace.addEventListener('htmx:beforeSwap', ({ detail }) => {
+  editedLineButtonId = workspace.querySelector('[data-close-panel]')?.id;
   // An expired session redirects to the login page, which has no transcript to swap in.
   const isRedirected = new URL(detail.xhr.responseURL).pathname !== location.pathname;
   detail.shouldSwap &&= !isRedirected;
@@ -41,6 +43,10 @@ workspace.addEventListener('htmx:sendError', () => {
 workspace.addEventListener('htmx:afterSettle', () => {
   unsavedForm = workspace.querySelector('.panel form[data-rejected]');
   workspace.querySelector('.line:has(.panel)')?.scrollIntoView({ block: 'nearest' });
+  // The swap removed the focused button, so the keyboard would restart at the top of the page.
+  if (document.activeElement === document.body) {
+    document.getElementById(editedLineButtonId)?.focus({ preventScroll: true });
+  }
 });
 
 document.addEventListener('keydown', (event) => {

@@ -4,4 +4,5 @@
   {% empty %}
     No lessons
   {% endfor %}
+  {% if omitted_count %}and {{ omitted_count }} more{% endif %}
 </span>

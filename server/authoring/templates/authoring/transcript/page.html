@@ -7,8 +7,9 @@
 {% endblock %}
 
 {% block extrahead %}
+  {# A link clicked before htmx settles would load the whole page, video included. #}
   {# Back reloads the page, because a snapshot would restore outdated lines. #}
-  <meta name="htmx-config" content='{"historyCacheSize": 0, "refreshOnHistoryMiss": true, "scrollIntoViewOnBoost": false}'>
+  <meta name="htmx-config" content='{"defaultSettleDelay": 0, "historyCacheSize": 0, "refreshOnHistoryMiss": true, "scrollIntoViewOnBoost": false}'>
   <script type="module" src="{% static 'authoring/transcript.js' %}"></script>
   <script type="module" src="{% static 'authoring/widgets.js' %}"></script>
   {% if has_preview %}<script type="module" src="{% static 'authoring/preview.js' %}"></script>{% endif %}
@@ -24,7 +25,7 @@
     {% include "authoring/transcript/preview.html" with lesson=original %}
 
     <div class="stack" hx-boost="true" hx-target="#transcript" hx-select="#transcript" hx-swap="outerHTML" hx-replace-url="true" hx-sync="this:drop">
-      <div id="transcript" class="stack">
+      <div id="transcript" class="stack" x-ignore>
         {% for message in messages %}
           {% if message.level_tag == "success" %}
             <p class="toast toast-success" role="status">{{ message }}</p>
