@@ -10,7 +10,7 @@ SOUND_NAMES = (
     r"|music|music playing|applause|laughter|laughs|laughing|chuckles|sighs|inaudible"
 )
 # Beside speech, other bracketed text is a translator's note or is spoken, so it stays.
-SOUND_LABEL_PATTERN = re.compile(rf"[\[(] ?(?:{SOUND_NAMES}) ?[\])]", re.IGNORECASE)
+SOUND_LABEL_PATTERN = re.compile(rf"[\[(] ?(?:{SOUND_NAMES}) ?[\])]\.?", re.IGNORECASE)
 SOUND_ROW_PATTERN = re.compile(r"[-–> ]*(?:(?:\[[^\[\]]*\]|[♪♫🎵🎶])[ .]*)+")
 # Auto-captions mark a change of speaker with ">>".
 SPEAKER_MARK_PATTERN = re.compile(r"^>>+")

@@ -54,6 +54,10 @@ def test_sound_label_beside_speech_is_removed():
     assert pairs == [("กาแฟ", "Coffee.")]
 
 
+def test_full_stop_of_a_sound_label_is_removed_with_it():
+    assert read_pairs(build_srt("ชา"), build_srt("Tea. [Laughs].")) == [("ชา", "Tea.")]
+
+
 def test_removed_sound_description_is_reported():
     warnings = read_files(build_srt("กาแฟ", "[เพลง]")).warnings
 
