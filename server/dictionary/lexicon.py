@@ -4,7 +4,7 @@ from bisect import bisect_left
 from dataclasses import dataclass
 from functools import cached_property, lru_cache
 
-from django.db.models import Func, IntegerField, Sum
+from django.db.models import F, Func, IntegerField, Sum, TextField
 from django.db.models.functions import Concat
 
 from dictionary.models import Lemma, LemmaSource, PartOfSpeech
@@ -48,19 +48,27 @@ class Lexicon:
 
 def load_lexicon() -> Lexicon:
     """Return the current lexicon. It is rebuilt only when the lemmas in the database differ."""
-    row_hash = Func(
-        Concat("id", "romanisation", "source"), function="hashtext", output_field=IntegerField()
+    row_text = Concat(
+        "id",
+        "romanisation",
+        "source",
+        "meaning_pos__0",
+        "is_in_wiktionary",
+        output_field=TextField(),
     )
+    row_hash = Func(row_text, function="hashtext", output_field=IntegerField())
     return _build_lexicon(Lemma.objects.aggregate(checksum=Sum(row_hash))["checksum"])
 
 
 @lru_cache(maxsize=1)
 def _build_lexicon(checksum: int | None) -> Lexicon:
     """Read the lexicon from the database. `checksum` is only the cache key."""
-    lemma_ids = Lemma.objects.values_list("id", flat=True)
+    rows = Lemma.objects.annotate(first_pos=F("meaning_pos__0")).values_list(
+        "id", "romanisation", "source", "first_pos", "is_in_wiktionary", named=True
+    )
     return Lexicon(
-        romanisations=dict(Lemma.objects.values_list("id", "romanisation")),
-        curated_ids=set(lemma_ids.exclude(source=LemmaSource.IMPORTED)),
-        proper_noun_ids=set(lemma_ids.filter(meaning_pos__0=PartOfSpeech.PROPER_NOUN)),
-        wiktionary_ids=set(lemma_ids.filter(is_in_wiktionary=True)),
+        romanisations={row.id: row.romanisation for row in rows},
+        curated_ids={row.id for row in rows if row.source != LemmaSource.IMPORTED},
+        proper_noun_ids={row.id for row in rows if row.first_pos == PartOfSpeech.PROPER_NOUN},
+        wiktionary_ids={row.id for row in rows if row.is_in_wiktionary},
     )

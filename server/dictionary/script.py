@@ -7,18 +7,24 @@ ABBREVIATION_MARK = "ฯ"
 
 CONSONANT_PATTERN = re.compile("[ก-ฮ]")
 # Informal writing lengthens a word by repeating its last letter: มากกกก.
-ELONGATION_PATTERN = re.compile(r"([ก-ฮะา])\1+")
+# The upper bound keeps segmentation linear in a long run of one letter.
+ELONGATION_PATTERN = re.compile(r"([ก-ฮะา])\1{1,50}")
 
 # A character cluster is a sequence that spelling rules never divide between two words.
 CLUSTER_PATTERN = re.compile(
     """
-    (?: เ[ก-ฮ]{1,2} (?: ี[่-๋]?ย | ื[่-๋]?อ )  # the vowels ia and ʉa
-      | [เ-ไ]?[ก-ฮ] [ัื][่-๋]? [ก-ฮ]          # vowel marks that need a following consonant
+    (?:
+        # The vowels ia and ʉa, written around one consonant or an initial pair.
+        เ (?: [กขคตปพ][รลว] | ห[งญนมยรลว] | [ก-ฮ] ) (?: ี[่-๋]?ย | ื[่-๋]?อ )
+        # Vowel marks that need a following consonant.
+      | [เ-ไ]?[ก-ฮ] [ัื][่-๋]? [ก-ฮ]
       | [เ-ไ]?[ก-ฮ]
       | .
     )
-    [ัิ-ฺ็-๎]* [าำๅ]? ะ?                       # vowels and marks that follow their consonant
-    (?: [ก-ฮ][ิุ]?์ )*                         # silent letters
+    # Vowels and marks that follow their consonant.
+    [ัิ-ฺ็-๎]* [าำๅ]? ะ?
+    # Silent letters.
+    (?: [ก-ฮ][ิุ]?์ )*
     """,
     re.VERBOSE,
 )

@@ -1,9 +1,14 @@
+import re
+
 import thaiphon
 from thaiphon.errors import ThaiphonError
 
 from dictionary.normalisation import normalise_headword
 from dictionary.paiboon import RomanisationError, normalise_romanisation
-from dictionary.script import ABBREVIATION_MARK, is_thai_word
+from dictionary.script import ABBREVIATION_MARK
+
+# Spelling rules do not cover numbers, abbreviations with periods or other scripts.
+SPELLED_WORD_PATTERN = re.compile("[ก-ฮะ-ฺเ-ๅ็-๎]+ๆ?")
 
 
 def suggest_romanisation(thai: str) -> str | None:
@@ -12,7 +17,7 @@ def suggest_romanisation(thai: str) -> str | None:
     The guess can be wrong, so an editor must confirm it before it is stored.
     """
     headword = normalise_headword(thai).rstrip(ABBREVIATION_MARK)
-    if not is_thai_word(headword):
+    if not SPELLED_WORD_PATTERN.fullmatch(headword):
         return None
     try:
         return normalise_romanisation(thaiphon.transcribe(headword, scheme="paiboon"))

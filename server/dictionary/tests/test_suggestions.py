@@ -11,6 +11,6 @@ def test_abbreviation_mark_is_silent():
     assert suggest_romanisation("กรุงเทพฯ") == "grung-têep"
 
 
-@pytest.mark.parametrize("text", ["", "latte", "ๆ", "\u0e48ก"])
-def test_text_that_is_no_thai_word_has_no_suggestion(text):
+@pytest.mark.parametrize("text", ["", "latte", "ๆ", "ร.พ.", "ม๑", "\u0e48ก"])
+def test_text_that_is_no_spelled_thai_word_has_no_suggestion(text):
     assert suggest_romanisation(text) is None

@@ -7,6 +7,10 @@ def test_known_words_are_separated(lexicon):
     assert split_line("ขอกาแฟมาก", lexicon) == ["ขอ", "กาแฟ", "มาก"]
 
 
+def test_letters_of_two_words_form_no_cluster(lexicon):
+    assert split_line("ทะเลคือบ้าน", lexicon) == ["ทะเล", "คือ", "บ้าน"]
+
+
 def test_curated_compound_of_very_common_words_stays_whole(lexicon):
     assert split_line("ไม่ได้ไป", lexicon) == ["ไม่ได้", "ไป"]
 
