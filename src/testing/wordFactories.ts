@@ -8,11 +8,13 @@ import type { ReviewLog, SavedWord } from '@/vocab/savedWord';
 import { createWordKey, serialiseWord } from '@/vocab/storage/wordRecords';
 
 export function buildReviewLog(overrides: Partial<ReviewLog> = {}): ReviewLog {
+  const { reviewedAt = TEST_NOW.toISOString() } = overrides;
   return {
     id: randomUUID(),
     savedWordId: randomUUID(),
     grade: 'good',
-    reviewedAt: TEST_NOW.toISOString(),
+    reviewedAt,
+    dueAt: reviewedAt,
     prevIntervalDays: 0,
     newIntervalDays: 1,
     ...overrides,

@@ -26,8 +26,14 @@ export const MAX_NOTE_LENGTH = 500;
 /** For stored words and export files alike. Append one for each change to `savedWordSchema`. */
 export const WORD_MIGRATIONS: Migration[] = [];
 
-// Exactly the format of Date.toISOString, so timestamps can be compared as strings.
-export const timestampSchema = z.iso.datetime({ precision: 3 });
+// Timestamps are always in the format of Date.toISOString, so they can be compared as strings.
+const utcTimestampSchema = z.iso.datetime({ precision: 3 });
+const offsetTimestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((timestamp) => new Date(timestamp).toISOString())
+  .pipe(utcTimestampSchema);
+export const timestampSchema = z.union([utcTimestampSchema, offsetTimestampSchema]);
+
 const intervalDaysSchema = z.number().min(0).max(MAX_INTERVAL_DAYS);
 const nonNegativeIntegerSchema = z.int().min(0);
 
@@ -36,6 +42,8 @@ const reviewLogSchema = z.object({
   savedWordId: z.uuid(),
   grade: z.enum(GRADES),
   reviewedAt: timestampSchema,
+  /** The word's dueAt before this review. */
+  dueAt: timestampSchema,
   prevIntervalDays: intervalDaysSchema,
   newIntervalDays: intervalDaysSchema,
 });

@@ -12,7 +12,7 @@ const SUBJECTS: Record<StatusFilter, string> = {
 };
 
 export function NoMatchState({ search }: { search: WordSearch }): ReactNode {
-  const query = search.query.trim();
+  const query = search.appliedQuery.trim();
   const subject = SUBJECTS[search.statusFilter];
 
   function showAllWords(): void {

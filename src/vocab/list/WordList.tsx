@@ -18,7 +18,7 @@ interface WordListProps {
 }
 
 export function WordList({ search, selectedWord, onOpenWord }: WordListProps): ReactNode {
-  const { matchingWords, query, statusFilter } = search;
+  const { appliedQuery, matchingWords, statusFilter } = search;
   const now = useNow();
   const listRef = useRef<FlashListRef<SavedWord>>(null);
   const openSwipeableRef = useRef<SwipeableMethods>(null);
@@ -27,7 +27,7 @@ export function WordList({ search, selectedWord, onOpenWord }: WordListProps): R
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, statusFilter]);
+  }, [appliedQuery, statusFilter]);
 
   const replaceOpenSwipeable = useCallback((swipeable: SwipeableMethods | null) => {
     if (openSwipeableRef.current !== swipeable) openSwipeableRef.current?.close();

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { SavedWord } from '../savedWord';
 import { selectWords } from '../selectors';
@@ -10,6 +10,8 @@ export interface WordSearch {
   setQuery: (query: string) => void;
   statusFilter: StatusFilter;
   setStatusFilter: (statusFilter: StatusFilter) => void;
+  /** The query of `matchingWords`. It lags `query`, so that rendering rows never delays typing. */
+  appliedQuery: string;
   matchingWords: SavedWord[];
 }
 
@@ -17,12 +19,13 @@ export function useWordSearch(): WordSearch {
   const words = useAppSelector(selectWords);
   const [query, setQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
+  const appliedQuery = useDeferredValue(query);
   const matchingWords = useMemo(
-    () => searchWords(words, query, statusFilter),
-    [words, query, statusFilter],
+    () => searchWords(words, appliedQuery, statusFilter),
+    [words, appliedQuery, statusFilter],
   );
 
   useEffect(() => void indexWords(words), [words]);
 
-  return { query, setQuery, statusFilter, setStatusFilter, matchingWords };
+  return { query, setQuery, statusFilter, setStatusFilter, appliedQuery, matchingWords };
 }

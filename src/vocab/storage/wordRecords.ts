@@ -8,7 +8,7 @@ import { getCurrentVersion, migrateValue } from '@/store/migrations';
 
 export const WORD_KEY_PREFIX = 'word:';
 
-// A log is at most 260 bytes of JSON, so a value with this many is about half of 1 MB.
+// A log is at most 300 bytes of JSON, so this many leave room for the word within 1 MB.
 const MAX_LOGS_PER_VALUE = 2000;
 
 const storedValueSchema = z.object({

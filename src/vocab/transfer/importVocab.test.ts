@@ -22,6 +22,7 @@ const reviewLog = fc.record({
   id: fc.uuid({ version: 4 }),
   grade: fc.constantFrom(...GRADES),
   reviewedAt: timestamp,
+  dueAt: timestamp,
   prevIntervalDays: intervalDays,
   newIntervalDays: intervalDays,
 });
@@ -111,16 +112,30 @@ test('a file saved again with a byte order mark and CRLF gives the same words', 
   expect(device.getWords()).toEqual([tea]);
 });
 
+test('a timestamp with an offset is converted to UTC', async () => {
+  const fileText = await exportWords([tea]);
+  const device = await launchDevice([]);
+
+  await device.importFile(fileText.replaceAll('T08:00:00.000Z', 'T15:00:00+07:00'));
+
+  expect(device.getWords()[0].dueAt).toBe('2027-01-09T08:00:00.000Z');
+});
+
 test.each([
   ['an empty file', () => '', 'not a Siang vocab file'],
   ['a file that is not JSON', () => '%PDF-1.7', 'not a Siang vocab file'],
   ["another app's JSON", () => '{"words": []}', 'not a Siang vocab file'],
-  ['a truncated file', (json) => json.slice(0, -40), 'incomplete or damaged'],
+  ['a truncated file', (json) => json.slice(0, -40), 'incomplete'],
   ['a newer version', (json) => json.replace('"version": ', '"version": 9'), 'newer version'],
   [
     'a file with one invalid word',
     (json) => json.replace('"reps":7', '"reps":-7'),
     'Word 2 in this file has no valid "reps"',
+  ],
+  [
+    'a file with an oversized word',
+    (json) => json.replace('coffee', 'a'.repeat(100_000)),
+    'Word 1 in this file has too much text',
   ],
 ])('%s is refused with its cause and changes nothing', async (_, editFile, expectedCause) => {
   const fileText = await exportWords([tea, buildSavedWord({ thai: 'นม', reps: 7 })]);

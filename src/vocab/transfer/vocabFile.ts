@@ -9,9 +9,10 @@ const FORMAT_NAME = 'siang-vocab';
 const MAX_WORD_TEXT_LENGTH = 100_000;
 
 const WRONG_FILE_MESSAGE = 'This is not a Siang vocab file. Choose a file made by Export vocab.';
-const DAMAGED_FILE_MESSAGE = 'This file is incomplete or damaged. Export it again.';
+const DAMAGED_FILE_MESSAGE = 'This file is incomplete or is not valid JSON. Export it again.';
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
+const formatSchema = z.object({ format: z.literal(FORMAT_NAME) });
+const versionSchema = z.object({ version: z.int().min(1) });
 const bodySchema = z.object({ exportedAt: timestampSchema, words: z.array(z.unknown()) });
 
 export interface VocabFile {
@@ -46,16 +47,20 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseWord(value: unknown, index: number, version: number): SavedWord {
-  const { data: word, error } = savedWordSchema.safeParse(
-    migrateValue(value, version, WORD_MIGRATIONS),
+function parseFields<Value>(schema: z.ZodType<Value>, value: unknown, subject: string): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const fieldPath = result.error.issues[0]?.path.join('.');
+  throw new VocabFileError(
+    fieldPath ? `${subject} has no valid "${fieldPath}".` : `${subject} is not valid.`,
   );
-  if (error) {
-    const fieldPath = error.issues[0]?.path.join('.') || 'word';
-    throw new VocabFileError(`Word ${index + 1} in this file has no valid "${fieldPath}".`);
-  }
+}
+
+function parseWord(value: unknown, index: number, version: number): SavedWord {
+  const subject = `Word ${index + 1} in this file`;
+  const word = parseFields(savedWordSchema, migrateValue(value, version, WORD_MIGRATIONS), subject);
   if (JSON.stringify({ ...word, logs: [] }).length > MAX_WORD_TEXT_LENGTH) {
-    throw new VocabFileError(`Word ${index + 1} in this file has too much text.`);
+    throw new VocabFileError(`${subject} has too much text.`);
   }
   return word;
 }
@@ -63,16 +68,14 @@ function parseWord(value: unknown, index: number, version: number): SavedWord {
 /** Rejects with a VocabFileError unless every word in `text` is valid. */
 export async function parseVocabFile(text: string): Promise<VocabFile> {
   const json = parseJson(text);
-  const header = headerSchema.safeParse(json).data;
-  if (!header) throw new VocabFileError(WRONG_FILE_MESSAGE);
-  if (header.version > getCurrentVersion(WORD_MIGRATIONS)) {
+  if (!formatSchema.safeParse(json).success) throw new VocabFileError(WRONG_FILE_MESSAGE);
+
+  const { version } = parseFields(versionSchema, json, 'This file');
+  if (version > getCurrentVersion(WORD_MIGRATIONS)) {
     throw new VocabFileError('This file is from a newer version of Siang. Update the app first.');
   }
 
-  const body = bodySchema.safeParse(json).data;
-  if (!body) throw new VocabFileError(DAMAGED_FILE_MESSAGE);
-  const words = await mapInBatches(body.words, (value, index) =>
-    parseWord(value, index, header.version),
-  );
+  const body = parseFields(bodySchema, json, 'This file');
+  const words = await mapInBatches(body.words, (value, index) => parseWord(value, index, version));
   return { exportedAt: body.exportedAt, words };
 }
