@@ -8,7 +8,7 @@ import type { PlaybackLine, PlaybackOptions } from '@/player/playback/types';
 import { buildPlayerPage } from '@/player/video/playerPage';
 import { createVideoBridge } from '@/player/video/videoBridge';
 
-export const PLAYER_STATE_CODES = { playing: 1, paused: 2, cued: 5 };
+export const PLAYER_STATE_CODES = { ended: 0, playing: 1, paused: 2, cued: 5 };
 
 interface ControllerSetup extends Partial<PlaybackOptions> {
   /** By default five lines: 1–4 s, 5–8 s, 9–12 s, 13–16 s and 17–20 s. */

@@ -7,6 +7,7 @@ export interface FakePlayer {
   getCurrentTime: () => number;
   getPlayerState: () => number;
   getPlaybackRate: () => number;
+  pauseVideo: () => void;
   seekTo: (seconds: number) => void;
   /** The true position, without the steps and staleness of `getCurrentTime`. */
   getExactTimeMs: () => number;

@@ -16,7 +16,7 @@ interface VoicePaneProps {
 }
 
 function getTitle({ isPlaying, hasEnded }: PlaybackSnapshot): string {
-  if (hasEnded) return 'You’ve heard every line';
+  if (hasEnded) return 'That was the last line';
   return isPlaying ? 'Listening without video' : 'Listening paused';
 }
 
