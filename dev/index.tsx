@@ -2,13 +2,16 @@ import { App } from '@/App';
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { developmentDependencies } from './dependencies';
 import { switchedHttpAdapter } from './fakes/switchedHttpAdapter';
 import { DevelopmentPanel } from './panel/DevelopmentPanel';
 import { loadSwitches } from './panel/switches';
+import { preserveCoveredScreenLayout } from './preview/coveredScreens';
 
 axios.defaults.adapter = switchedHttpAdapter;
+if (Platform.OS === 'web') preserveCoveredScreenLayout();
 
 function DevelopmentApp(): ReactNode {
   const [areSwitchesLoaded, setAreSwitchesLoaded] = useState(false);
