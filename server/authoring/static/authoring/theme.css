@@ -28,6 +28,7 @@
 }
 
 :root.dark {
+  color-scheme: dark;
   --surface: #142334;
   --tint: #1e3550;
   --border: #25384d;
@@ -131,4 +132,8 @@ body {
   #content [data-label]::before {
     display: none;
   }
+}
+
+.dark .text-primary-600 {
+  color: var(--color-primary-500);
 }
