@@ -11,6 +11,7 @@ import { useUnfoldDetection } from '@/player/layout/useUnfoldDetection';
 import { CrashScreen } from '@/screens/CrashScreen';
 import { LessonScreen } from '@/screens/LessonScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
+import { ReviewSessionScreen } from '@/screens/ReviewSessionScreen';
 import { WordDetailScreen } from '@/screens/WordDetailScreen';
 import { useColors } from '@/theme';
 
@@ -43,6 +44,7 @@ export function RootNavigator(): ReactNode {
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+        <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

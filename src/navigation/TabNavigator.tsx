@@ -1,10 +1,15 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabParamList } from './routes';
+import { formatCount } from '@/components/formatCount';
 import { Icon, type IconName } from '@/components/Icon';
 import { playLightHaptic } from '@/device/haptics';
+import { useDueCount } from '@/review/useDueCount';
 import { LessonsScreen } from '@/screens/LessonsScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReviewScreen } from '@/screens/ReviewScreen';
@@ -12,6 +17,7 @@ import { VocabScreen } from '@/screens/VocabScreen';
 import { spacing, typography, useColors } from '@/theme';
 
 const TAB_BAR_HEIGHT = 60;
+const MAX_BADGE_COUNT = 99;
 
 const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
   Lessons: { active: 'play-circle', inactive: 'play-circle-outline' },
@@ -22,9 +28,18 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+function getDueBadgeOptions(dueCount: number): BottomTabNavigationOptions {
+  if (dueCount === 0) return {};
+  return {
+    tabBarBadge: dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCount,
+    tabBarAccessibilityLabel: `Review, ${formatCount(dueCount, 'card')} due`,
+  };
+}
+
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const dueCount = useDueCount();
   return (
     <Tab.Navigator
       screenListeners={{ tabPress: playLightHaptic }}
@@ -34,6 +49,13 @@ export function TabNavigator(): ReactNode {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: {
+          end: -spacing.sm,
+          backgroundColor: colors.danger,
+          color: colors.onPrimary,
+          fontFamily: typography.badge.fontFamily,
+          fontSize: typography.badge.fontSize,
+        },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.badge,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
@@ -48,7 +70,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Lessons" component={LessonsScreen} />
       <Tab.Screen name="Vocab" component={VocabScreen} />
-      <Tab.Screen name="Review" component={ReviewScreen} />
+      <Tab.Screen name="Review" component={ReviewScreen} options={getDueBadgeOptions(dueCount)} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

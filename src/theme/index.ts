@@ -3,4 +3,5 @@ export { createThemedStyles } from './createThemedStyles';
 export * from './metrics';
 export { type TextVariant, typography } from './typography';
 export { useColors } from './useColors';
+export { useIsShortWindow } from './useIsShortWindow';
 export { useIsWideWindow } from './useIsWideWindow';

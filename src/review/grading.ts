@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+
+import { scheduleReview } from './scheduleReview';
+import type { AppThunk } from '@/store/createAppStore';
+import { gradeUndone, wordGraded } from '@/vocab/actions';
+import type { Grade, ReviewLog, SavedWord } from '@/vocab/savedWord';
+
+export interface GradedCard {
+  /** The word before the grade. */
+  word: SavedWord;
+  log: ReviewLog;
+}
+
+export function gradeWord(word: SavedWord, grade: Grade, now: Date): AppThunk<GradedCard> {
+  return (dispatch) => {
+    const schedule = scheduleReview(word, grade, now);
+    const log = {
+      id: randomUUID(),
+      savedWordId: word.id,
+      grade,
+      dueAt: word.dueAt,
+      reviewedAt: now.toISOString(),
+      prevIntervalDays: word.intervalDays,
+      newIntervalDays: schedule.intervalDays,
+    };
+    dispatch(wordGraded({ lemmaId: word.lemmaId, schedule, log }));
+    return { word, log };
+  };
+}
+
+export function undoGrade({ word, log }: GradedCard): ReturnType<typeof gradeUndone> {
+  return gradeUndone({ lemmaId: word.lemmaId, previousSchedule: word, logId: log.id });
+}

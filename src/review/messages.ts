@@ -1,0 +1,10 @@
+import { findNextDueAt } from './dueWords';
+import { formatDuePhrase } from '@/vocab/dueDates';
+import type { SavedWord } from '@/vocab/savedWord';
+
+export function describeNextReview(words: readonly SavedWord[], now: Date): string {
+  const nextDueAt = findNextDueAt(words);
+  return nextDueAt === undefined
+    ? 'All your words are marked as known.'
+    : `Next review ${formatDuePhrase(nextDueAt, now)}.`;
+}

@@ -1,0 +1,69 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { formatCount } from '@/components/formatCount';
+import { createThemedStyles, spacing } from '@/theme';
+
+const BAR_HEIGHT_RANGE = { min: 4, max: 104 };
+
+interface ForecastCardProps {
+  /** The cards due on each day from today. */
+  counts: number[];
+  now: Date;
+}
+
+function ChartLabel({ text, isToday }: { text: string; isToday: boolean }): ReactNode {
+  return (
+    <AppText
+      variant={isToday ? 'captionStrong' : 'caption'}
+      color={isToday ? 'text' : 'textMuted'}
+      align="center"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {text}
+    </AppText>
+  );
+}
+
+export function ForecastCard({ counts, now }: ForecastCardProps): ReactNode {
+  const styles = useStyles();
+  const heightPerCard = (BAR_HEIGHT_RANGE.max - BAR_HEIGHT_RANGE.min) / Math.max(1, ...counts);
+  return (
+    <Card>
+      <AppText role="heading" variant="sectionTitle">
+        Next {counts.length} days
+      </AppText>
+      <View style={styles.chart}>
+        {counts.map((count, dayOffset) => {
+          const date = addDays(now, dayOffset);
+          const isToday = dayOffset === 0;
+          const height = BAR_HEIGHT_RANGE.min + count * heightPerCard;
+          return (
+            <View
+              key={dayOffset}
+              accessible
+              aria-label={`${isToday ? 'Today' : format(date, 'EEEE')}: ${formatCount(count, 'card')}`}
+              style={styles.column}
+            >
+              <ChartLabel text={String(count)} isToday={isToday} />
+              <View style={[styles.bar, isToday && styles.todayBar, { height }]} />
+              <ChartLabel text={format(date, 'EEE')} isToday={isToday} />
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
+  column: { flex: 1 },
+  bar: { margin: spacing.xs, backgroundColor: colors.tintStrong, borderRadius: spacing.sm },
+  todayBar: { backgroundColor: colors.primary },
+}));

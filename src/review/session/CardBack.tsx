@@ -1,0 +1,45 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { SectionLabel } from '@/components/SectionLabel';
+import { SourceLine } from '@/pronunciation/SourceLine';
+import { durationsMs, spacing } from '@/theme';
+import type { SavedWord } from '@/vocab/savedWord';
+
+const REVEAL_ANIMATION = FadeInDown.duration(durationsMs.transition);
+
+export function CardBack({ word, scale }: { word: SavedWord; scale: number }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(word.meaning);
+  }, [word.meaning]);
+
+  return (
+    <Animated.View entering={REVEAL_ANIMATION} style={styles.back}>
+      <View style={styles.definition}>
+        {word.pos !== '' && <SectionLabel align="center">{word.pos}</SectionLabel>}
+        <AppText variant="headline" align="center" scale={scale}>
+          {word.meaning}
+        </AppText>
+      </View>
+      {word.note !== '' && (
+        <View accessible aria-label={`Your note: ${word.note}`} style={styles.note}>
+          <Icon name="create-outline" size={18} color="textMuted" />
+          <AppText color="textSecondary" scale={scale} style={styles.noteText}>
+            {word.note}
+          </AppText>
+        </View>
+      )}
+      <SourceLine {...word.sourceLine} scale={scale} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { flexGrow: 1, gap: spacing.md },
+  definition: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  noteText: { flexShrink: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CountTiles } from '../CountTiles';
+import { findDueWords } from '../dueWords';
+import type { GradedCard } from '../grading';
+import { describeNextReview } from '../messages';
+import { AppText } from '@/components/AppText';
+import { formatCount } from '@/components/formatCount';
+import { ListCard } from '@/components/ListCard';
+import { ResultCard } from '@/components/ResultCard';
+import { TwoColumnScrollView } from '@/components/TwoColumnScrollView';
+import { useAppSelector } from '@/store/hooks';
+import { spacing } from '@/theme';
+import { formatInterval } from '@/vocab/dueDates';
+import { GRADE_COLORS, GRADE_LABELS, GRADES } from '@/vocab/savedWord';
+import { selectWords } from '@/vocab/selectors';
+import { useNow } from '@/vocab/useNow';
+import { WordSummary } from '@/vocab/WordSummary';
+
+function GradedCardRow({ word, log }: GradedCard): ReactNode {
+  return (
+    <View accessible style={styles.row}>
+      <WordSummary word={word} style={styles.word} />
+      <View>
+        <AppText variant="captionStrong" color={GRADE_COLORS[log.grade]} align="right">
+          {GRADE_LABELS[log.grade]}
+        </AppText>
+        <AppText variant="caption" color="textMuted" align="right">
+          {formatInterval(log.newIntervalDays)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function SessionSummary({ gradedCards }: { gradedCards: GradedCard[] }): ReactNode {
+  const now = useNow();
+  const words = useAppSelector(selectWords);
+  const dueCount = findDueWords(words, now).length;
+  const gradeTiles = GRADES.map((grade) => ({
+    label: GRADE_LABELS[grade],
+    count: gradedCards.filter((card) => card.log.grade === grade).length,
+    color: GRADE_COLORS[grade],
+  }));
+
+  return (
+    <TwoColumnScrollView>
+      <>
+        <ResultCard
+          icon="checkmark-done"
+          title={`${formatCount(gradedCards.length, 'card')} done`}
+          message={
+            dueCount > 0
+              ? `${formatCount(dueCount, 'more card')} due now.`
+              : describeNextReview(words, now)
+          }
+        />
+        <CountTiles tiles={gradeTiles} />
+      </>
+      <ListCard>
+        {gradedCards.map((card) => (
+          <GradedCardRow key={card.log.id} {...card} />
+        ))}
+      </ListCard>
+    </TwoColumnScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  word: { flex: 1 },
+});
