@@ -1,3 +1,4 @@
+import { useSessionSync } from '@/account/useSessionSync';
 import { useLiveCatalog } from '@/catalog/useLiveCatalog';
 import { useEntitlementRefresh } from '@/subscription/useEntitlement';
 
@@ -5,5 +6,6 @@ import { useEntitlementRefresh } from '@/subscription/useEntitlement';
 export function AppSync(): null {
   useEntitlementRefresh();
   useLiveCatalog();
+  useSessionSync();
   return null;
 }

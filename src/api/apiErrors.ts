@@ -16,3 +16,11 @@ export function parseApiError(error: unknown): ErrorBody | undefined {
 export function hasApiErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return parseApiError(error)?.code === code;
 }
+
+/** The API words its messages for the learner. */
+export function describeApiError(error: unknown): string {
+  return (
+    parseApiError(error)?.message ??
+    'Siang couldn’t be reached. Check your connection and try again.'
+  );
+}

@@ -5,6 +5,7 @@ type Schemas = components['schemas'];
 export type Account = Schemas['Account'];
 export type ApiError = Schemas['ApiError'];
 export type ApiErrorCode = Schemas['ApiErrorCode'];
+export type CodeRequest = Schemas['CodeRequest'];
 export type CodeSent = Schemas['CodeSent'];
 export type DictionaryEntry = Schemas['DictionaryEntry'];
 export type Lemma = Schemas['Lemma'];

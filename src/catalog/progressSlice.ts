@@ -17,9 +17,10 @@ export const progressSchema = z.object({
   completedLessonIds: z.array(z.string()),
 });
 
+export type Progress = z.infer<typeof progressSchema>;
 export type ResumePoint = z.infer<typeof resumePointSchema>;
 
-const initialState: z.infer<typeof progressSchema> = { resumePoints: [], completedLessonIds: [] };
+const initialState: Progress = { resumePoints: [], completedLessonIds: [] };
 
 function omitLesson(resumePoints: ResumePoint[], lessonId: string): ResumePoint[] {
   return resumePoints.filter((resumePoint) => resumePoint.lessonId !== lessonId);

@@ -8,10 +8,12 @@ import { linking } from './linking';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useUnfoldDetection } from '@/player/layout/useUnfoldDetection';
+import { AboutScreen } from '@/screens/AboutScreen';
 import { CrashScreen } from '@/screens/CrashScreen';
 import { LessonScreen } from '@/screens/LessonScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
 import { ReviewSessionScreen } from '@/screens/ReviewSessionScreen';
+import { SignInScreen } from '@/screens/SignInScreen';
 import { WordDetailScreen } from '@/screens/WordDetailScreen';
 import { useColors } from '@/theme';
 
@@ -45,6 +47,8 @@ export function RootNavigator(): ReactNode {
         />
         <Stack.Screen name="WordDetail" component={WordDetailScreen} />
         <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { persistSlice, type SliceStorage } from './persistSlice';
 import { storageStatusSlice } from './storageStatusSlice';
+import { accountSlice, accountStateSchema } from '@/account/accountSlice';
 import { progressSchema, progressSlice } from '@/catalog/progressSlice';
 import { layoutSlice, layoutStateSchema } from '@/player/layout/layoutSlice';
 import { settingsSchema, settingsSlice } from '@/settings/settingsSlice';
@@ -12,6 +13,11 @@ import { reduceVocab } from '@/vocab/vocabSlice';
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it
 export function createRootReducer(storage: SliceStorage) {
   return combineReducers({
+    account: persistSlice(storage, {
+      key: accountSlice.name,
+      reducer: accountSlice.reducer,
+      schema: accountStateSchema,
+    }),
     entitlement: persistSlice(storage, {
       key: entitlementSlice.name,
       reducer: entitlementSlice.reducer,

@@ -8,13 +8,13 @@ import { buildCatalogRows, type CatalogRow } from './catalogRows';
 import { ContinueCard } from './ContinueCard';
 import { GridRow } from './GridRow';
 import { LessonCard } from './LessonCard';
-import { useColumnCount } from './useColumnCount';
+import { type GridLayout, useGridLayout } from './useGridLayout';
 import type { Lesson } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { formatCount } from '@/components/formatCount';
 import { spacing, useColors } from '@/theme';
 
-function renderRow(row: CatalogRow, columnCount: number): ReactElement {
+function renderRow(row: CatalogRow, { columnCount, hasVerticalCards }: GridLayout): ReactElement {
   if (row.type === 'heading') {
     return (
       <View style={styles.heading}>
@@ -32,7 +32,7 @@ function renderRow(row: CatalogRow, columnCount: number): ReactElement {
       columnCount={columnCount}
       renderCell={(columnIndex) => {
         const lesson = row.lessons[columnIndex];
-        return lesson && <LessonCard lesson={lesson} isVertical={columnCount > 1} />;
+        return lesson && <LessonCard lesson={lesson} isVertical={hasVerticalCards} />;
       }}
     />
   );
@@ -45,8 +45,11 @@ interface CatalogListProps {
 
 export function CatalogList({ lessons, onRefresh }: CatalogListProps): ReactNode {
   const colors = useColors();
-  const columnCount = useColumnCount();
-  const rows = useMemo(() => buildCatalogRows(lessons, columnCount), [lessons, columnCount]);
+  const layout = useGridLayout();
+  const rows = useMemo(
+    () => buildCatalogRows(lessons, layout.columnCount),
+    [lessons, layout.columnCount],
+  );
   // Only a pull shows the spinner: background refreshes are silent.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<CatalogRow>>(null);
@@ -65,7 +68,7 @@ export function CatalogList({ lessons, onRefresh }: CatalogListProps): ReactNode
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      renderItem={({ item }) => renderRow(item, columnCount)}
+      renderItem={({ item }) => renderRow(item, layout)}
       ListHeaderComponent={<ContinueCard lessons={lessons} />}
       // Otherwise a new ContinueCard would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GridRow } from './GridRow';
-import { useColumnCount } from './useColumnCount';
+import { useGridLayout } from './useGridLayout';
 import { Skeleton } from '@/components/Skeleton';
 import { radii, spacing } from '@/theme';
 
 const ROW_COUNT = 7;
 
 export function CatalogSkeleton(): ReactNode {
-  const columnCount = useColumnCount();
-  const cardHeight = columnCount > 1 ? 210 : 94;
+  const { columnCount, hasVerticalCards } = useGridLayout();
+  const cardHeight = hasVerticalCards ? 210 : 94;
   return (
     <View accessible role="progressbar" aria-label="Loading lessons" style={styles.skeleton}>
       <View style={styles.heading}>

@@ -45,12 +45,16 @@ export const LessonCard = memo(function LessonCard({
       style={[styles.card, !isVertical && styles.horizontalCard]}
     >
       <LessonCover lesson={lesson} style={isVertical ? styles.topCover : styles.sideCover} />
+      {isCompleted && (
+        <View style={styles.completedMark}>
+          <Icon name="checkmark-sharp" size={15} color="onPrimary" />
+        </View>
+      )}
       <View style={isVertical ? styles.bottomText : styles.sideText}>
         <View style={styles.topicRow}>
           <SectionLabel numberOfLines={1} style={styles.topic}>
             {lesson.topic}
           </SectionLabel>
-          {isCompleted && <Icon name="checkmark-circle" size={18} />}
           {isLocked && <Icon name="lock-closed" size={15} color="textMuted" />}
           {hasFreeBadge && <Badge label="Free" />}
         </View>
@@ -76,6 +80,16 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: shadows.card,
   },
   horizontalCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  completedMark: {
+    position: 'absolute',
+    top: 14,
+    left: 14,
+    padding: 3,
+    backgroundColor: colors.primary,
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+    borderRadius: radii.pill,
+  },
   topCover: { width: '100%', aspectRatio: 16 / 9 },
   sideCover: { width: '35%', minHeight: 72, alignSelf: 'stretch' },
   bottomText: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },

@@ -5,11 +5,10 @@ import { hasBillingErrorCode, type Plan } from '../billing';
 import { AWAITING_APPROVAL_MESSAGE, describeBillingError } from '../messages';
 import { formatPlanTerms } from '../planTerms';
 import type { PurchaseMutation } from '../usePurchases';
-import { useLegalUrls } from '@/api/useLegalUrls';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
-import { TextLink } from '@/components/TextLink';
+import { LegalLinks } from '@/components/LegalLinks';
 import { useShowToast } from '@/components/Toast';
 import { spacing } from '@/theme';
 
@@ -24,7 +23,6 @@ interface CheckoutProps {
 /** The selected plan's renewal terms, Subscribe with its result, and the legal links. */
 export function Checkout({ plan, purchase, disabled, onCancel }: CheckoutProps): ReactNode {
   const showToast = useShowToast();
-  const { termsUrl, privacyUrl } = useLegalUrls();
   const hasFailed = purchase.isError && !hasBillingErrorCode(purchase.error, 'cancelled');
   const isAwaitingApproval = purchase.isSuccess && !purchase.data.active;
 
@@ -52,10 +50,7 @@ export function Checkout({ plan, purchase, disabled, onCancel }: CheckoutProps):
           disabled={disabled || !plan}
           onPress={() => plan && purchase.mutate(plan.id, { onError: handleError })}
         />
-        <View style={styles.links}>
-          <TextLink label="Terms of Use" url={termsUrl} />
-          <TextLink label="Privacy Policy" url={privacyUrl} />
-        </View>
+        <LegalLinks />
       </View>
     </View>
   );
@@ -63,10 +58,4 @@ export function Checkout({ plan, purchase, disabled, onCancel }: CheckoutProps):
 
 const styles = StyleSheet.create({
   checkout: { gap: spacing.sm },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-  },
 });

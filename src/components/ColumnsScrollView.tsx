@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScreenScrollView } from './ScreenScrollView';
+import { spacing, useIsWideWindow } from '@/theme';
+
+/** Its Columns are side by side in a wide window and stacked in a narrow one. */
+export function ColumnsScrollView({ children }: { children: ReactNode }): ReactNode {
+  const isWideWindow = useIsWideWindow();
+  return (
+    <ScreenScrollView contentContainerStyle={isWideWindow && styles.row}>
+      {children}
+    </ScreenScrollView>
+  );
+}
+
+export function Column({ children }: { children: ReactNode }): ReactNode {
+  const isWideWindow = useIsWideWindow();
+  return <View style={[styles.column, isWideWindow && styles.wideColumn]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { gap: spacing.lg },
+  wideColumn: { flex: 1 },
+});
