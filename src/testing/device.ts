@@ -66,6 +66,12 @@ function mockListMeasurements(): void {
   });
 }
 
+export async function returnToForeground(): Promise<void> {
+  await setAppState('background');
+  await setAppState('active');
+  await advanceTime(1);
+}
+
 export function resetDevice(): void {
   mockBackButton();
   mockListMeasurements();

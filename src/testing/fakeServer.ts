@@ -12,7 +12,7 @@ export interface FakeServer {
   transcripts: Transcript[];
 }
 
-const TRANSCRIPT_PATH_PATTERN = /^\/lessons\/([^/]+)\/transcript$/;
+export const TRANSCRIPT_PATH_PATTERN = /^\/lessons\/([^/]+)\/transcript$/;
 
 export function startFakeServer(
   content: Omit<FakeServer, 'http'>,
