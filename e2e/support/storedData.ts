@@ -1,18 +1,22 @@
 import type { Page } from '@playwright/test';
+import type { Progress } from '@/catalog/progressSlice';
 import type { Settings } from '@/settings/settingsSlice';
+import type { Entitlement } from '@/subscription/entitlement';
 import { buildSliceEntry } from '@/testing/sliceEntries';
 import { buildWordEntries } from '@/testing/wordFactories';
 import type { SavedWord } from '@/vocab/savedWord';
 
 export interface StoredData {
   words?: SavedWord[];
+  entitlement?: Entitlement;
+  progress?: Progress;
   settings?: Partial<Settings>;
 }
 
 /** AsyncStorage is localStorage in the preview. */
-export function buildStorageItems({ words = [], settings }: StoredData) {
+export function buildStorageItems({ words = [], ...slices }: StoredData) {
   const entries = buildWordEntries(words);
-  if (settings) entries.push(buildSliceEntry('settings', settings));
+  for (const [key, state] of Object.entries(slices)) entries.push(buildSliceEntry(key, state));
   return entries.map(([name, value]) => ({ name, value }));
 }
 
