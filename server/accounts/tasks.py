@@ -7,7 +7,7 @@ from accounts.models import RequestCounter, SignInCode
 
 
 # smtplib's exceptions and socket errors are all subclasses of OSError.
-@shared_task(autoretry_for=(OSError,), retry_backoff=2, retry_backoff_max=60, max_retries=15)
+@shared_task(autoretry_for=(OSError,), retry_backoff=2, retry_backoff_max=30, max_retries=60)
 def send_code_email(email: str, code: str, lifetime_minutes: int) -> None:
     context = {"code": code, "lifetime_minutes": lifetime_minutes}
     send_mail(

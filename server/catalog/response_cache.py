@@ -2,6 +2,7 @@
 
 import gzip
 import hashlib
+import threading
 from collections.abc import Callable
 from typing import NamedTuple
 
@@ -9,6 +10,8 @@ from django.core.cache import cache
 from django.http import HttpRequest, HttpResponse
 from django.utils.cache import get_conditional_response
 from rest_framework.renderers import JSONRenderer
+
+RENDER_LOCK = threading.Lock()
 
 
 class CompressedBody(NamedTuple):
@@ -23,15 +26,24 @@ def render_body(data: object) -> CompressedBody:
     return CompressedBody(gzip.compress(content, compresslevel=6), etag)
 
 
-def get_cached_response(
-    request: HttpRequest, *, cache_key: str, load_data: Callable[[], object]
-) -> HttpResponse:
-    """`cache_key` must change whenever the result of `load_data` does: entries never expire."""
+def get_or_render_body(
+    get_cache_key: Callable[[], str], load_data: Callable[[], object]
+) -> CompressedBody:
+    """The key must change whenever the result of `load_data` does: entries never expire."""
+    cache_key = get_cache_key()
     body: CompressedBody | None = cache.get(cache_key)
-    if body is None:
-        body = render_body(load_data())
-        cache.set(cache_key, body, timeout=None)
+    if body is not None:
+        return body
+    # After a catalogChanged message, many apps request the same missing entry at once.
+    with RENDER_LOCK:
+        body = cache.get(cache_key) or render_body(load_data())
+        # A write between the two queries would otherwise store new data under the old key.
+        if get_cache_key() == cache_key:
+            cache.set(cache_key, body, timeout=None)
+    return body
 
+
+def build_response(request: HttpRequest, body: CompressedBody) -> HttpResponse:
     headers = {"ETag": body.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         content = body.gzip_content

@@ -1,19 +1,19 @@
 """Read queries over lessons and their lines."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import connection
 from django.db.models import Max, Min, QuerySet, Window
-from django.db.models.functions import Abs, Coalesce, Length
+from django.db.models.functions import Coalesce
 
 from catalog.models import Lesson, LessonStatus, TranscriptLine
 from dictionary.models import Lemma
 from dictionary.tokens import Token
 
 MAX_EXAMPLE_COUNT = 3
-MAX_EXAMPLE_CANDIDATE_COUNT = 12
+MAX_EXAMPLE_CANDIDATE_COUNT = 20
 PREFERRED_EXAMPLE_LENGTH = 25
 
 
@@ -58,8 +58,12 @@ def get_catalog_checksum() -> str:
 
 def get_published_version(lesson_id: UUID) -> int | None:
     """Returns the lesson's `transcript_version`, or None if the lesson is not published."""
-    lessons = get_published_lessons().filter(id=lesson_id)
-    return lessons.values_list("transcript_version", flat=True).first()
+    # Every transcript request runs this query, and the ORM takes longer to build it than to run it.
+    query = "SELECT transcript_version FROM catalog_lesson WHERE id = %s AND status = %s"
+    with connection.cursor() as cursor:
+        cursor.execute(query, [lesson_id, LessonStatus.PUBLISHED.value])
+        row = cursor.fetchone()
+    return row[0] if row else None
 
 
 def collect_lemma_ids(tokens: Iterable[Token]) -> set[str]:
@@ -85,17 +89,6 @@ def get_lessons_using_lemma(lemma_id: str) -> QuerySet[Lesson]:
     return Lesson.objects.filter(id__in=get_lines_using_lemma(lemma_id).values("lesson_id"))
 
 
-def get_lesson_ids_using_lemmas(lemma_ids: Collection[str]) -> set[UUID]:
-    """Scans every line once, which is faster than an index lookup for each of many lemmas."""
-    lemma_id_set = set(lemma_ids)
-    rows = TranscriptLine.objects.order_by().values_list("lesson_id", "tokens")
-    return {
-        lesson_id
-        for lesson_id, tokens in rows.iterator()
-        if not lemma_id_set.isdisjoint(collect_lemma_ids(tokens))
-    }
-
-
 def get_example_lines(lemma_id: str) -> list[TranscriptLine]:
     """Returns distinct translated lines of published lessons, preferring one short sentence."""
     candidate_lines = (
@@ -103,7 +96,10 @@ def get_example_lines(lemma_id: str) -> list[TranscriptLine]:
         .filter(lesson__status=LessonStatus.PUBLISHED)
         .exclude(english="")
         .select_related("lesson")
-        .order_by(Abs(Length("thai") - PREFERRED_EXAMPLE_LENGTH), "id")
+        .only("thai", "romanisation", "english", "lesson__title")
+        # Without an order, PostgreSQL stops at the limit instead of reading every match.
+        .order_by()[:MAX_EXAMPLE_CANDIDATE_COUNT]
     )
-    lines_by_text = {line.thai: line for line in candidate_lines[:MAX_EXAMPLE_CANDIDATE_COUNT]}
-    return list(lines_by_text.values())[:MAX_EXAMPLE_COUNT]
+    distinct_lines = list({line.thai: line for line in candidate_lines}.values())
+    distinct_lines.sort(key=lambda line: abs(len(line.thai) - PREFERRED_EXAMPLE_LENGTH))
+    return distinct_lines[:MAX_EXAMPLE_COUNT]

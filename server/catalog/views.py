@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.http import Http404, HttpRequest, HttpResponse
+from django.shortcuts import get_object_or_404
 from django.views.decorators.cache import cache_control
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
@@ -12,8 +13,8 @@ from rest_framework.response import Response
 from rest_framework.viewsets import ViewSet
 
 from catalog import selectors
-from catalog.models import TranscriptLine
-from catalog.response_cache import get_cached_response
+from catalog.models import Lesson
+from catalog.response_cache import build_response, get_or_render_body
 from catalog.serializers import (
     DictionaryEntrySerializer,
     DictionaryQuerySerializer,
@@ -35,13 +36,15 @@ class LessonViewSet(ViewSet):
     def list(self, request: Request) -> HttpResponse:
         """The published lessons."""
 
+        def get_cache_key() -> str:
+            # Cover URLs are absolute, so the body depends on the request's origin.
+            return f"lessons:{request.build_absolute_uri('/')}:{selectors.get_catalog_checksum()}"
+
         def load_data() -> object:
             lessons = selectors.get_catalog_lessons()
             return LessonSerializer(lessons, many=True, context={"request": request}).data
 
-        # Cover URLs are absolute, so the body depends on the request's origin.
-        cache_key = f"lessons:{request.build_absolute_uri('/')}:{selectors.get_catalog_checksum()}"
-        return get_cached_response(request, cache_key=cache_key, load_data=load_data)
+        return build_response(request, get_or_render_body(get_cache_key, load_data))
 
     @extend_schema(
         operation_id="getTranscript",
@@ -49,19 +52,21 @@ class LessonViewSet(ViewSet):
     )
     def retrieve_transcript(self, request: Request, id: UUID) -> HttpResponse:
         """The lines of a published lesson and the lemmas that they use."""
-        version = selectors.get_published_version(id)
-        if version is None:
-            raise NotFound("No published lesson has this ID.")
+
+        def get_cache_key() -> str:
+            version = selectors.get_published_version(id)
+            if version is None:
+                raise NotFound("No published lesson has this ID.")
+            return f"transcript:{id}:{version}"
 
         def load_data() -> object:
-            lines = TranscriptLine.objects.filter(lesson_id=id)
+            lesson = get_object_or_404(Lesson, id=id)
             transcript = selectors.build_transcript(
-                lesson_id=id, transcript_version=version, lines=lines
+                lesson_id=id, transcript_version=lesson.transcript_version, lines=lesson.lines.all()
             )
             return TranscriptSerializer(transcript).data
 
-        cache_key = f"transcript:{id}:{version}"
-        return get_cached_response(request, cache_key=cache_key, load_data=load_data)
+        return build_response(request, get_or_render_body(get_cache_key, load_data))
 
 
 class DictionaryViewSet(ViewSet):

@@ -5,11 +5,13 @@ The `daphne` command is not used because its access log would record each looked
 
 import argparse
 import sys
+from functools import partial
 
 from daphne.endpoints import build_endpoint_description_strings
 from daphne.server import Server
+from twisted.internet import reactor, threads
 
-from config.asgi import application
+from config.asgi import application, http_application
 
 # Twisted's default of 50 drops connections that arrive in a burst.
 LISTEN_BACKLOG = 1024
@@ -29,6 +31,9 @@ def main() -> None:
         websocket_max_message_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         websocket_max_frame_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
+    # Running requests need the event loop to finish. Without this wait, exit would hang on them.
+    wait_for_requests = partial(threads.deferToThread, http_application.executor.shutdown)
+    reactor.addSystemEventTrigger("before", "shutdown", wait_for_requests)
     server.run()
     if server.abort_start:
         sys.exit(1)

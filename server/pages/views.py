@@ -43,7 +43,8 @@ def request_deletion(request: HttpRequest) -> HttpResponse:
     try:
         send_code(**form.validated_data, client_address=get_client_address(request))
     except ApiError as error:
-        return render_page(request, "deletion_email", error)
+        page_name = "deletion_code" if "resend" in request.POST else "deletion_email"
+        return render_page(request, page_name, error)
     return render_page(request, "deletion_code")
 
 

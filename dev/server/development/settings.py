@@ -3,7 +3,7 @@
 from django.conf import global_settings
 
 from config.settings import *  # noqa: F403
-from config.settings import INSTALLED_APPS, MIDDLEWARE, RATE_LIMITS
+from config.settings import DATABASES, INSTALLED_APPS, MIDDLEWARE, RATE_LIMITS
 
 DEBUG = True
 
@@ -14,6 +14,9 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
 CORS_ALLOW_HEADERS = ["Authorization", "Content-Type", "If-None-Match"]
 CORS_EXPOSE_HEADERS = ["ETag", "Retry-After"]
+
+# An idle connection would prevent dropping the database.
+DATABASES["default"]["CONN_MAX_AGE"] = 0
 
 SECURE_SSL_REDIRECT = False
 SESSION_COOKIE_SECURE = False

@@ -1,7 +1,9 @@
 import gzip
+from unittest.mock import Mock
 
 import pytest
 
+from catalog.response_cache import get_or_render_body
 from catalog.services import record_lesson_changes
 from catalog.tests.factories import PublishedLessonFactory
 
@@ -41,3 +43,11 @@ def test_etag_stops_matching_after_a_change(client, lesson, path):
 
 def test_http_caches_must_revalidate(client, path):
     assert client.get(path)["Cache-Control"] == "no-cache"
+
+
+def test_data_that_changed_while_loading_is_not_cached_under_the_old_key():
+    get_or_render_body(Mock(side_effect=["old-key", "new-key"]), lambda: "new data")
+
+    body = get_or_render_body(lambda: "old-key", lambda: "old data")
+
+    assert gzip.decompress(body.gzip_content) == b'"old data"'

@@ -102,7 +102,7 @@ def test_query_count_is_constant(client, lesson, django_assert_num_queries, line
         lemma = LemmaFactory(id=f"lemma-{index}")
         TranscriptLineFactory(lesson=lesson, tokens=[build_token(lemma_id=lemma.id)])
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(5):
         get_transcript(client, lesson)
 
 

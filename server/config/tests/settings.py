@@ -12,7 +12,9 @@ os.environ.setdefault("SUPPORT_EMAIL", "support@siang.example")
 from django.conf import global_settings
 
 from config.settings import *  # noqa: F403
+from config.settings import DATABASES
 
+DATABASES["default"]["CONN_MAX_AGE"] = 0
 SECURE_SSL_REDIRECT = False
 STORAGES = global_settings.STORAGES
 STATIC_ROOT = None

@@ -54,6 +54,14 @@ def test_page_shares_the_rate_limits_of_the_api(client):
     assert client.post("/delete-account", {"email": EMAIL}).status_code == 429
 
 
+def test_refused_resend_stays_on_the_code_step(client):
+    request_code(EMAIL)
+
+    response = client.post("/delete-account", {"email": EMAIL, "resend": ""})
+
+    assert "Enter your code" in response.text
+
+
 def test_opening_the_code_step_directly_redirects_to_the_first_step(client):
     assert client.get("/delete-account/confirm").url == "/delete-account"
 

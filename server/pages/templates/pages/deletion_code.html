@@ -15,7 +15,7 @@
       required autofocus {% if error %}aria-invalid="true" aria-describedby="error"{% endif %}>
     {% if error %}<p id="error" class="field-error" role="alert">{{ error }}</p>{% endif %}
     <button class="danger-button">Delete my account</button>
-    <button class="secondary-button" formaction="{% url 'request_deletion' %}" formnovalidate>
+    <button name="resend" class="secondary-button" formaction="{% url 'request_deletion' %}" formnovalidate>
       Send a new code
     </button>
   </form>
