@@ -3,7 +3,7 @@ import { TEST_NOW } from '@/testing/factories';
 import { buildReviewLog, buildSavedWord } from '@/testing/wordFactories';
 import type { SavedWord } from '@/vocab/savedWord';
 
-function getTimestamp(dayOffset: number): string {
+export function getTimestamp(dayOffset: number): string {
   return addHours(TEST_NOW, dayOffset * 24).toISOString();
 }
 

@@ -14,6 +14,8 @@ import { LessonScreen } from '@/screens/LessonScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
 import { ReviewSessionScreen } from '@/screens/ReviewSessionScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
+import { ToneGuideScreen } from '@/screens/ToneGuideScreen';
+import { TonePracticeScreen } from '@/screens/TonePracticeScreen';
 import { WordDetailScreen } from '@/screens/WordDetailScreen';
 import { useColors } from '@/theme';
 
@@ -49,6 +51,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="ToneGuide" component={ToneGuideScreen} />
+        <Stack.Screen name="TonePractice" component={TonePracticeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

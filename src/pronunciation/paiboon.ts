@@ -15,7 +15,7 @@ export interface Syllable {
   separator: string;
 }
 
-function getTone(syllableText: string): Tone {
+export function getTone(syllableText: string): Tone {
   const mark = syllableText.normalize('NFD').match(TONE_MARK_PATTERN)?.[0] ?? '';
   return TONES_BY_MARK[mark] ?? 'mid';
 }

@@ -9,11 +9,10 @@ export interface Speech {
   stopSpeaking: () => void;
 }
 
-// Android reports a voice's language as "th-TH", "th_TH" or "tha-THA", depending on the engine.
-const THAI_LANGUAGE_PATTERN = /^tha?([-_]|$)/i;
+const THAI_LANGUAGE_PATTERN = /^th(-|$)/;
 
 async function findThaiVoice(): Promise<ExpoSpeech.Voice | undefined> {
-  // The look-up rejects on a device with no speech engine.
+  // The look-up rejects when Android's speech engine has no voice list.
   const voices = await ExpoSpeech.getAvailableVoicesAsync().catch(() => []);
   const thaiVoices = voices.filter(
     // An Android "-network" voice would upload the text, and fails offline.
@@ -41,7 +40,10 @@ export const deviceSpeech: Speech = {
         language: 'th',
         voice: voice.identifier,
         rate,
-        onDone: () => resolve('finished'),
+        // iOS then lowers other apps' audio during the utterance instead of stopping it.
+        useApplicationAudioSession: false,
+        // From iOS 15, a stopped utterance can be reported as done.
+        onDone: () => resolve(requestId === latestRequestId ? 'finished' : 'stopped'),
         onStopped: () => resolve('stopped'),
         onError: () => resolve('failed'),
       });

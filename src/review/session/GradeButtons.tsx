@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getNextIntervalDays } from '../scheduleReview';
 import { AppText } from '@/components/AppText';
+import { ChoiceButton } from '@/components/ChoiceButton';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
-import { PressableSurface } from '@/components/PressableSurface';
-import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { formatInterval } from '@/vocab/dueDates';
 import { type Grade, GRADE_COLORS, GRADE_LABELS, GRADES, type Schedule } from '@/vocab/savedWord';
-
-export const GRADE_BUTTON_HEIGHT = 64;
 
 interface GradeButtonsProps {
   schedule: Schedule;
@@ -16,17 +15,15 @@ interface GradeButtonsProps {
 }
 
 export function GradeButtons({ schedule, onGrade }: GradeButtonsProps): ReactNode {
-  const styles = useStyles();
   return (
     <DoubleTapGuard style={styles.row}>
       {GRADES.map((grade) => {
         const interval = formatInterval(getNextIntervalDays(schedule, grade));
         return (
-          <PressableSurface
+          <ChoiceButton
             key={grade}
             aria-label={`${GRADE_LABELS[grade]}, ${interval}`}
             onPress={() => onGrade(grade)}
-            style={styles.button}
           >
             <AppText
               variant="bodyStrong"
@@ -39,25 +36,11 @@ export function GradeButtons({ schedule, onGrade }: GradeButtonsProps): ReactNod
             <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
               {interval}
             </AppText>
-          </PressableSurface>
+          </ChoiceButton>
         );
       })}
     </DoubleTapGuard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: {
-    flex: 1,
-    minHeight: GRADE_BUTTON_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.button,
-    boxShadow: shadows.control,
-  },
-}));
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm } });

@@ -1,11 +1,11 @@
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, Pressable, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, Pressable, type ScrollView, View } from 'react-native';
 
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
-import { Card } from '@/components/Card';
+import { ScrollCard } from '@/components/ScrollCard';
 import { useSetting } from '@/settings/useSetting';
-import { createThemedStyles, radii, spacing, useIsWideWindow } from '@/theme';
+import { createThemedStyles, spacing, useIsWideWindow } from '@/theme';
 import type { SavedWord } from '@/vocab/savedWord';
 
 /** How much of the front stays in view when the card must scroll to show its back. */
@@ -30,40 +30,30 @@ export function ReviewCard({ word, isRevealed, onReveal }: ReviewCardProps): Rea
   }
 
   return (
-    <Card style={styles.card}>
-      <ScrollView
-        ref={scrollViewRef}
-        alwaysBounceVertical={false}
-        style={styles.viewport}
-        contentContainerStyle={styles.content}
+    <ScrollCard ref={scrollViewRef}>
+      {/* Screen readers reach the card's parts separately and use the reveal button below it. */}
+      <Pressable
+        accessible={false}
+        onPress={onReveal}
+        style={[styles.faces, isWideWindow && styles.row]}
       >
-        {/* Screen readers reach the card's parts separately and use the reveal button below it. */}
-        <Pressable
-          accessible={false}
-          onPress={onReveal}
-          style={[styles.faces, isWideWindow && styles.row]}
-        >
-          <View style={[styles.front, isWideWindow && styles.pane]}>
-            <CardFront word={word} scale={textScale} />
+        <View style={[styles.front, isWideWindow && styles.pane]}>
+          <CardFront word={word} scale={textScale} />
+        </View>
+        {isRevealed && (
+          <View
+            onLayout={scrollToBack}
+            style={[styles.back, isWideWindow ? [styles.pane, styles.beside] : styles.below]}
+          >
+            <CardBack word={word} scale={textScale} />
           </View>
-          {isRevealed && (
-            <View
-              onLayout={scrollToBack}
-              style={[styles.back, isWideWindow ? [styles.pane, styles.beside] : styles.below]}
-            >
-              <CardBack word={word} scale={textScale} />
-            </View>
-          )}
-        </Pressable>
-      </ScrollView>
-    </Card>
+        )}
+      </Pressable>
+    </ScrollCard>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flex: 1, marginHorizontal: spacing.lg, padding: 0 },
-  viewport: { borderRadius: radii.card },
-  content: { flexGrow: 1 },
   faces: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
   row: { flexDirection: 'row' },
   pane: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useDueCount } from '../useDueCount';
-import { GRADE_BUTTON_HEIGHT, GradeButtons } from './GradeButtons';
+import { GradeButtons } from './GradeButtons';
 import type { ReviewSession } from './useReviewSession';
-import { Button } from '@/components/Button';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ResultActions } from '@/components/ResultActions';
+import { StepButton } from '@/components/StepButton';
 
 function SummaryActions({ onRestart }: { onRestart: () => void }): ReactNode {
   const hasDueCards = useDueCount() > 0;
@@ -21,11 +19,5 @@ export function SessionFooter({ session }: { session: ReviewSession }): ReactNod
   if (session.isRevealed) {
     return <GradeButtons schedule={word} onGrade={(grade) => session.gradeCard(word, grade)} />;
   }
-  return (
-    <DoubleTapGuard>
-      <Button label="Tap to reveal" onPress={session.revealCard} style={styles.revealButton} />
-    </DoubleTapGuard>
-  );
+  return <StepButton label="Tap to reveal" onAdvance={session.revealCard} />;
 }
-
-const styles = StyleSheet.create({ revealButton: { minHeight: GRADE_BUTTON_HEIGHT } });

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ToneContour } from '../ToneContour';
+import { TONE_LABELS } from '../tones';
+import { type Answer, type Confusion, findConfusions, isCorrect } from './practiceRules';
+import { ToneScoresCard } from './ToneScoresCard';
+import { AppText } from '@/components/AppText';
+import { formatCount } from '@/components/formatCount';
+import { Icon } from '@/components/Icon';
+import { ListCard } from '@/components/ListCard';
+import { PressableSurface } from '@/components/PressableSurface';
+import { ResultCard } from '@/components/ResultCard';
+import { TwoColumnScrollView } from '@/components/TwoColumnScrollView';
+import { spacing } from '@/theme';
+
+function ConfusionRow({ tones: [firstTone, secondTone], count }: Confusion): ReactNode {
+  const navigation = useNavigation();
+  const label = `${TONE_LABELS[firstTone]} and ${secondTone}`;
+  const frequency = formatCount(count, 'time');
+  return (
+    <PressableSurface
+      aria-label={`${label}, ${frequency}`}
+      accessibilityHint="Opens the tone guide"
+      onPress={() => navigation.navigate('ToneGuide', { tone: firstTone })}
+      style={styles.row}
+    >
+      <ToneContour tone={firstTone} width={36} />
+      <ToneContour tone={secondTone} width={36} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {frequency}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={16} color="textMuted" />
+    </PressableSurface>
+  );
+}
+
+export function PracticeResult({ answers }: { answers: Answer[] }): ReactNode {
+  const confusions = findConfusions(answers);
+  const hasMistakes = confusions.length > 0;
+  return (
+    <TwoColumnScrollView>
+      <>
+        <ResultCard
+          icon={hasMistakes ? 'pulse' : 'checkmark-done'}
+          title={`${answers.filter(isCorrect).length} of ${answers.length} correct`}
+          message={hasMistakes ? 'Open a pair to compare its tones.' : 'You confused no tones.'}
+        />
+        {hasMistakes && (
+          <ListCard>
+            <AppText role="heading" variant="sectionTitle" style={styles.title}>
+              Most often confused
+            </AppText>
+            {confusions.map((confusion) => (
+              <ConfusionRow key={confusion.tones.join()} {...confusion} />
+            ))}
+          </ListCard>
+        )}
+      </>
+      <ToneScoresCard answers={answers} />
+    </TwoColumnScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  text: { flex: 1, marginLeft: spacing.xs },
+});

@@ -1,0 +1,20 @@
+import { createThemedStyles, radii, spacing } from '@/theme';
+
+/** A question's syllable tiles, before and after it is answered. */
+export const useTileStyles = createThemedStyles((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  tile: {
+    minWidth: 112,
+    minHeight: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    backgroundColor: colors.background,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.button,
+  },
+  current: { backgroundColor: colors.tint, borderColor: colors.primary },
+  wrong: { borderColor: colors.danger },
+  resultIcon: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+}));
