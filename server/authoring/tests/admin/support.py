@@ -1,5 +1,8 @@
+from io import BytesIO
+
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.urls import reverse
+from PIL import Image
 
 from authoring.editing.locking import get_line_revision
 
@@ -41,3 +44,9 @@ def build_srt_upload(file_name, *texts):
         for index, text in enumerate(texts)
     ]
     return SimpleUploadedFile(file_name, "\n".join(cues).encode())
+
+
+def build_png_upload():
+    buffer = BytesIO()
+    Image.new("RGB", (1200, 1200)).save(buffer, "PNG")
+    return SimpleUploadedFile("cover.png", buffer.getvalue())

@@ -4,6 +4,7 @@ from pytest_django.asserts import assertContains
 from authoring.tests.admin.support import (
     LESSON_FIELDS,
     LESSON_LIST_URL,
+    build_png_upload,
     build_srt_upload,
     get_lesson_url,
     list_lines,
@@ -28,6 +29,12 @@ def test_the_video_id_is_taken_from_a_long_link(admin_client):
     post_creation(admin_client, video_id="https://www.youtube.com/watch?v=testvideo01&t=42s")
 
     assert Lesson.objects.get().video_id == "testvideo01"
+
+
+def test_a_new_lesson_stores_its_resized_cover(admin_client):
+    post_creation(admin_client, cover=build_png_upload())
+
+    assert Lesson.objects.get().cover.width == 960
 
 
 def test_import_warnings_are_shown_above_the_transcript(admin_client):

@@ -1,4 +1,3 @@
-from io import BytesIO
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
@@ -6,7 +5,12 @@ from PIL import Image
 from pytest_django.asserts import assertContains
 
 from authoring.editing.lesson_services import update_lesson_details
-from authoring.tests.admin.support import LESSON_FIELDS, get_lesson_url, reload_model
+from authoring.tests.admin.support import (
+    LESSON_FIELDS,
+    build_png_upload,
+    get_lesson_url,
+    reload_model,
+)
 from authoring.tests.editing.support import create_line
 from catalog.models import Lesson
 from catalog.tests.factories import LessonFactory, PublishedLessonFactory, SeriesFactory
@@ -69,10 +73,7 @@ def test_a_series_needs_a_part_number(admin_client, lesson):
 
 
 def test_an_uploaded_cover_is_resized(admin_client, lesson):
-    buffer = BytesIO()
-    Image.new("RGB", (1200, 1200)).save(buffer, "PNG")
-
-    post_details(admin_client, lesson, cover=SimpleUploadedFile("cover.png", buffer.getvalue()))
+    post_details(admin_client, lesson, cover=build_png_upload())
 
     with Image.open(reload_model(lesson).cover.path) as cover:
         assert cover.size == (960, 540)

@@ -151,6 +151,12 @@ def test_shifting_moves_every_line(admin_client, lesson, lines):
     assert list_lines(lesson, "start_ms", "end_ms") == [(1250, 3250), (3250, 5250), (5250, 7250)]
 
 
+def test_shifting_raises_the_transcript_version(admin_client, lesson, lines):
+    post_shift(admin_client, lesson, "1")
+
+    assert reload_model(lesson).transcript_version == 2
+
+
 def test_shifting_past_the_end_extends_the_duration(admin_client, lesson, lines):
     post_shift(admin_client, lesson, "60.5")
 
