@@ -34,3 +34,21 @@ test('the focused note stays in view when a keyboard takes half of the window', 
 
   await expect(page.getByLabel('Your note')).toBeInViewport({ ratio: 1 });
 });
+
+test('an exported file restores the words after all data is deleted', async ({ page }) => {
+  await page.goto('/profile');
+  const download = page.waitForEvent('download');
+  await page.getByLabel('Export vocab').click();
+  const exportPath = await (await download).path();
+  await page.getByLabel('Delete all local data').click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByLabel('Delete everything').click();
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByLabel('Import vocab').click();
+  await (await fileChooser).setFiles(exportPath);
+
+  await expect(page.getByText('Added 8 words.')).toBeVisible();
+  await page.goto('/vocab/น้ำแข็ง');
+  await expect(page.getByLabel('Your note')).toHaveValue(/hard water/);
+});

@@ -1,4 +1,4 @@
-import { captureScreen, emulateDevice } from '../support/captureScreen';
+import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { SAMPLE_WORDS } from '../support/sampleWords';
 import { openAppWithData } from '../support/storedData';
@@ -14,10 +14,19 @@ test('empty Vocab', async ({ page }) => {
   await captureScreen(page, 'vocab-empty');
 });
 
+test('loading Vocab', async ({ page }) => {
+  // With no words, the load waits for the snapshot, which the preview keeps in IndexedDB.
+  await page.addInitScript(() => (indexedDB.open = () => ({})));
+  await page.goto('/vocab');
+  await expect(page.getByLabel('Loading your words')).toBeVisible();
+  await captureScreen(page, 'vocab-loading');
+});
+
 test('word list', async ({ page }) => {
   await openAppWithData(page, '/vocab', { words: SAMPLE_WORDS });
   await expect(page.getByText('coffee')).toBeVisible();
   await captureScreen(page, 'vocab-list');
+  await captureScreen(page, 'vocab-list', ['iphoneFolded', 'phoneLandscape', 'splitScreen']);
 
   await swipeLeft(page.getByRole('button', { name: /^กาแฟ/ }));
   await captureScreen(page, 'vocab-swipe', ['phone']);
@@ -50,7 +59,7 @@ test('recovery of a damaged word', async ({ page }) => {
   await expect(page.getByText('coffee')).toBeVisible();
   // The snapshot is written after a pause.
   await page.clock.fastForward('01:00');
-  await emulateDevice(page, 'phone');
+  await page.waitForTimeout(1000);
   await page.evaluate(() => localStorage.setItem('word:damaged', '{"version'));
   await page.reload();
   await expect(page.getByLabel('Restore backup')).toBeVisible();
@@ -73,4 +82,11 @@ test('failed write', async ({ page }) => {
   await page.getByLabel('Your note').fill('Order it iced');
   await expect(page.getByLabel('Retry')).toBeVisible();
   await captureScreen(page, 'vocab-write-failure');
+});
+
+test('deletion of all data', async ({ page }) => {
+  await page.goto('/profile');
+  await page.getByLabel('Delete all local data').click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await captureScreen(page, 'data-delete');
 });

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceTime, setAppState } from '@/testing/device';
+import { advanceSeconds } from '@/testing/lesson';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { buildReviewLog, buildReviewLogs, buildSavedWord } from '@/testing/wordFactories';
 import type { SavedWord } from '@/vocab/savedWord';
@@ -31,6 +32,16 @@ test("the lemma's other meanings are listed", async () => {
   });
 
   expect(screen.getByText('brown · adjective')).toBeOnTheScreen();
+});
+
+test('"Open in lesson" plays the lesson from the source line', async () => {
+  await renderWordDetail();
+
+  await pressControl('Open in lesson');
+  await screen.findByTestId('transcript');
+  await advanceSeconds(2);
+
+  expect(within(screen.getByTestId('line-2')).getByLabelText(/^Play line/)).toBeSelected();
 });
 
 test.each([
