@@ -15,7 +15,7 @@ import {
 } from '@/theme';
 
 const PLAY_BUTTON_SIZE = 56;
-const LARGE_BUTTON_HEIGHT = 80;
+const LARGE_BUTTON_HEIGHT = 68;
 // Seven captions share one row, so they follow large system text only a little.
 const MAX_CAPTION_SCALE = 1.2;
 const NARROW_WINDOW_WIDTH = 340;

@@ -1,14 +1,13 @@
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { CompactButton, LargeButton, PlayButton } from './ControlButtons';
 import { type Control, type ControlName, useControls } from './useControls';
+import { useIsShortWindow } from './useIsShortWindow';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '@/theme';
 
 export const DOCK_WIDTH = 68;
 const DOCK_HEIGHT = 400;
-/** In a window shorter than this, a row's buttons shrink to the minimum touch target. */
-const SHORT_WINDOW_HEIGHT = 480;
 
 const ROW_ORDER: ControlName[] = ['replay', 'loop', 'previous', 'play', 'next', 'slow', 'more'];
 // The most used controls are lowest, nearest the thumb.
@@ -44,7 +43,7 @@ export function PlaybackControls({ variant, onMore }: PlaybackControlsProps): Re
 
 function ControlRow({ controls }: VariantProps): ReactNode {
   const styles = useStyles();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
   const playStyle = [styles.rowPlayButton, isShort && styles.shortPlayButton];
   return (
     <View style={[styles.row, isShort && styles.shortRow]}>

@@ -4,14 +4,16 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { PlaybackSnapshot } from '../playback/snapshot';
 import { usePlaybackSelector } from '../PlaybackContext';
 import { TurnCountdown } from './TurnCountdown';
+import { useIsShortWindow } from './useIsShortWindow';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, radii, spacing, useIsWideWindow } from '@/theme';
 
 const SIZES = {
+  compact: { minHeight: 30, iconSize: 16, countdownSize: 26, titleScale: 0.8, detailScale: 0.8 },
   regular: { minHeight: 48, iconSize: 20, countdownSize: 36, titleScale: 0.9, detailScale: 0.87 },
-  large: { minHeight: 60, iconSize: 30, countdownSize: 46, titleScale: 1.55, detailScale: 1.3 },
+  large: { minHeight: 52, iconSize: 30, countdownSize: 42, titleScale: 1.55, detailScale: 1.3 },
 };
 
 const STATUS_MESSAGES = {
@@ -32,7 +34,7 @@ function getStatus(
 
 interface PlaybackStatusProps {
   /** `large` is readable at arm's length. It applies in a wide window, where it fits. */
-  size: keyof typeof SIZES;
+  size: 'regular' | 'large';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ interface PlaybackStatusProps {
 export function PlaybackStatus({ size, style }: PlaybackStatusProps): ReactNode {
   const styles = useStyles();
   const isWideWindow = useIsWideWindow();
+  const defaultSize = useIsShortWindow() ? 'compact' : 'regular';
   const isShadowingOn = useSetting('practiceMode') === 'shadowing';
   const repeatCount = useSetting('shadowingRepeatCount');
   const status = usePlaybackSelector((playback) => getStatus(playback, isShadowingOn));
@@ -52,7 +55,7 @@ export function PlaybackStatus({ size, style }: PlaybackStatusProps): ReactNode 
 
   const { icon, title } = STATUS_MESSAGES[status];
   const { minHeight, iconSize, countdownSize, titleScale, detailScale } =
-    SIZES[isWideWindow ? size : 'regular'];
+    SIZES[size === 'large' && isWideWindow ? 'large' : defaultSize];
   const color = turn ? 'onPrimary' : 'text';
   return (
     <View style={[styles.strip, turn && styles.turnStrip, { minHeight }, style]}>
