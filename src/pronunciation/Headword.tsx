@@ -1,21 +1,32 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ThaiText } from '@/components/ThaiText';
-import { useIsShortWindow } from '@/theme';
+import { typography, useIsShortWindow } from '@/theme';
 
-const MAX_LARGE_TYPE_LENGTH = 8;
+/** Vowel signs and tone marks above or below a consonant, which take no width. */
+const COMBINING_MARK_PATTERN = /[\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]/g;
+const AVERAGE_LETTER_WIDTH_EM = 0.62;
 
-/** The Thai word on a card, in smaller type if the word is long or the window is short. */
+/** The Thai word on a card. A long word shrinks toward the transcript's size to fit on one line. */
 export function Headword({ thai, scale }: { thai: string; scale: number }): ReactNode {
-  const isCompact = useIsShortWindow() || thai.length > MAX_LARGE_TYPE_LENGTH;
+  const variant = useIsShortWindow() ? 'thaiWord' : 'thaiCard';
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const letterCount = thai.replace(COMBINING_MARK_PATTERN, '').length;
+  const maxFontSize = Math.max(
+    width / (letterCount * AVERAGE_LETTER_WIDTH_EM),
+    typography.thai.fontSize * scale,
+  );
   return (
-    <ThaiText
-      role="heading"
-      variant={isCompact ? 'thaiWord' : 'thaiCard'}
-      align="center"
-      scale={scale}
-    >
-      {thai}
-    </ThaiText>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <ThaiText
+        role="heading"
+        variant={variant}
+        align="center"
+        scale={Math.min(scale, maxFontSize / typography[variant].fontSize)}
+      >
+        {thai}
+      </ThaiText>
+    </View>
   );
 }

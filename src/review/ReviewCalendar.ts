@@ -1,6 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { getDueDate } from './scheduleReview';
 import type { SavedWord } from '@/vocab/savedWord';
 import type { WordsByLemmaId } from '@/vocab/vocabSlice';
 
@@ -48,12 +47,9 @@ export class ReviewCalendar {
   }
 
   private countWord(word: SavedWord, increment: 1 | -1): void {
-    let dueAt: Date | string = word.createdAt;
     for (const log of word.logs) {
-      const reviewDay = getLocalDay(log.reviewedAt);
-      this.getCounts(reviewDay).reviewCount += increment;
-      this.getCounts(Math.min(getLocalDay(dueAt), reviewDay)).completedCount += increment;
-      dueAt = getDueDate(log.reviewedAt, log.newIntervalDays);
+      this.getCounts(getLocalDay(log.reviewedAt)).reviewCount += increment;
+      this.getCounts(getLocalDay(log.dueAt)).completedCount += increment;
     }
     if (word.status === 'review') this.getCounts(getLocalDay(word.dueAt)).pendingCount += increment;
   }

@@ -14,7 +14,7 @@ export interface GradedCard {
 export function gradeWord(word: SavedWord, grade: Grade, now: Date): AppThunk<GradedCard> {
   return (dispatch) => {
     const schedule = scheduleReview(word, grade, now);
-    const log = {
+    const log: ReviewLog = {
       id: randomUUID(),
       savedWordId: word.id,
       grade,

@@ -32,7 +32,7 @@ export function getNextIntervalDays({ intervalDays, ease, reps }: Schedule, grad
   return clampValue(intervalDaysByGrade[grade], INTERVAL_RANGE_DAYS);
 }
 
-export function getDueDate(reviewedAt: Date | string, intervalDays: number): Date {
+function getDueDate(reviewedAt: Date, intervalDays: number): Date {
   if (intervalDays === 0) return addMinutes(reviewedAt, AGAIN_DELAY_MINUTES);
   // addDays would drop the fraction and follow daylight saving.
   return addMilliseconds(reviewedAt, Math.round(intervalDays * millisecondsInDay));

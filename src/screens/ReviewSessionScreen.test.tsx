@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
-import { advanceTime, setAppState } from '@/testing/device';
+import { advanceTime, pressAndroidBack, setAppState } from '@/testing/device';
+import { pressWord, renderLesson } from '@/testing/lesson';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { answerCard, pressGuardedControl, revealCard, startReview } from '@/testing/review';
 import { buildSavedWord } from '@/testing/wordFactories';
@@ -73,7 +74,7 @@ test('the text size setting scales the back of the card', async () => {
 
   await revealCard();
 
-  expect(screen.getByText('coffee')).toHaveStyle({ fontSize: 33 });
+  expect(screen.getByText('coffee')).toHaveStyle({ fontSize: 42 });
 });
 
 test('a grade gives one haptic', async () => {
@@ -164,4 +165,31 @@ test('a word deleted during the session is skipped', async () => {
 
   expect(screen.getByText('น้ำแข็ง')).toBeOnTheScreen();
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+});
+
+describe('from the end of a lesson', () => {
+  async function reviewNewWord() {
+    await renderLesson({ words: [ice] });
+    await pressWord(2, 'กาแฟ');
+    await pressControl('Save');
+    await pressAndroidBack();
+    await pressControl('Review 1 new word');
+  }
+
+  test('the session takes only the words that were just saved', async () => {
+    await reviewNewWord();
+
+    expect(screen.getByRole('heading', { name: 'กาแฟ' })).toBeOnTheScreen();
+    expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+  });
+
+  test('a second session does not repeat the graded words', async () => {
+    await reviewNewWord();
+    await answerCard('Good');
+    await pressGuardedControl('Done');
+
+    await pressControl('Review 1 new word');
+
+    expect(screen.getByText('None of these words is due for review.')).toBeOnTheScreen();
+  });
 });

@@ -41,8 +41,16 @@ export function ToneGuideScreen({ navigation, route }: RootScreenProps<'ToneGuid
           <MinimalSetsCard />
         </>
         <>
-          <SoundKeyCard title="Reading the vowels" sounds={VOWELS} />
-          <SoundKeyCard title="Reading the consonants" sounds={CONSONANTS} />
+          <SoundKeyCard
+            title="Reading the vowels"
+            introduction="Say a, e, i, o and u as in Spanish or Italian. These are new:"
+            sounds={VOWELS}
+          />
+          <SoundKeyCard
+            title="Reading the consonants"
+            introduction="Say p, t and k with a puff of air, and bp, dt and g without one."
+            sounds={CONSONANTS}
+          />
         </>
       </TwoColumnScrollView>
     </Screen>

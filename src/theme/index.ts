@@ -1,7 +1,7 @@
 export type { ColorName, Colors } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export * from './metrics';
-export { type TextVariant, typography } from './typography';
+export { type TextVariant, THAI_LINE_HEIGHT_RATIO, typography } from './typography';
 export { useColors } from './useColors';
 export { useIsShortWindow } from './useIsShortWindow';
 export { useIsWideWindow } from './useIsWideWindow';

@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 type TextVariantStyle = TextStyle & { fontFamily: string; fontSize: number; lineHeight: number };
 
 // React Native clips Sarabun's stacked marks (ที่, น้ำผึ้ง) at a smaller line height.
-const THAI_LINE_HEIGHT_RATIO = 1.75;
+export const THAI_LINE_HEIGHT_RATIO = 1.75;
 
 function buildThaiStyle(fontFamily: string, fontSize: number): TextVariantStyle {
   return { fontFamily, fontSize, lineHeight: fontSize * THAI_LINE_HEIGHT_RATIO };

@@ -9,14 +9,23 @@ import { ListCard } from '@/components/ListCard';
 import { ThaiText } from '@/components/ThaiText';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 
+interface SoundKeyCardProps {
+  title: string;
+  introduction: string;
+  sounds: Sound[];
+}
+
 /** Explains letters of the romanisation, each with a word to hear. */
-export function SoundKeyCard({ title, sounds }: { title: string; sounds: Sound[] }): ReactNode {
+export function SoundKeyCard({ title, introduction, sounds }: SoundKeyCardProps): ReactNode {
   const styles = useStyles();
   return (
     <ListCard>
-      <AppText role="heading" variant="sectionTitle" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="sectionTitle">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{introduction}</AppText>
+      </View>
       {sounds.map(({ symbol, description, example }) => (
         <ExampleButton
           key={symbol}
@@ -44,7 +53,7 @@ export function SoundKeyCard({ title, sounds }: { title: string; sounds: Sound[]
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  title: { paddingVertical: spacing.md },
+  heading: { gap: spacing.sm, paddingVertical: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -73,7 +73,7 @@ export const VOWELS: Sound[] = [
   },
   {
     symbol: 'ə',
-    description: 'The vowel of “her”, with no r',
+    description: 'The vowel of “her”',
     example: { thai: 'เจอ', romanisation: 'jəə', meaning: 'to meet' },
   },
   {
@@ -83,7 +83,7 @@ export const VOWELS: Sound[] = [
   },
   {
     symbol: 'aa',
-    description: 'A doubled vowel is held longer',
+    description: 'Doubled vowels are long',
     example: { thai: 'ชา', romanisation: 'chaa', meaning: 'tea' },
   },
 ];
@@ -91,17 +91,17 @@ export const VOWELS: Sound[] = [
 export const CONSONANTS: Sound[] = [
   {
     symbol: 'bp',
-    description: 'The p of “spin”: no puff of air',
+    description: 'The p of “spin”',
     example: { thai: 'ปลา', romanisation: 'bplaa', meaning: 'fish' },
   },
   {
     symbol: 'dt',
-    description: 'The t of “stop”: no puff of air',
+    description: 'The t of “stop”',
     example: { thai: 'ตา', romanisation: 'dtaa', meaning: 'eye' },
   },
   {
     symbol: 'g',
-    description: 'The k of “skin”: no puff of air',
+    description: 'The k of “skin”',
     example: { thai: 'ไก่', romanisation: 'gài', meaning: 'chicken' },
   },
   {
@@ -111,7 +111,7 @@ export const CONSONANTS: Sound[] = [
   },
   {
     symbol: 'ng',
-    description: 'As in “sing”, but it can start a word',
+    description: 'The end of “sing”',
     example: { thai: 'งู', romanisation: 'nguu', meaning: 'snake' },
   },
 ];

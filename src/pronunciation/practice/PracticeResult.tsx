@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ToneContour } from '../ToneContour';
 import { TONE_LABELS } from '../tones';
 import { type Answer, type Confusion, findConfusions, isCorrect } from './practiceRules';
+import { PractisedWordList } from './PractisedWordList';
 import { ToneScoresCard } from './ToneScoresCard';
 import { AppText } from '@/components/AppText';
 import { formatCount } from '@/components/formatCount';
@@ -48,7 +49,7 @@ export function PracticeResult({ answers }: { answers: Answer[] }): ReactNode {
         <ResultCard
           icon={hasMistakes ? 'pulse' : 'checkmark-done'}
           title={`${answers.filter(isCorrect).length} of ${answers.length} correct`}
-          message={hasMistakes ? 'Open a pair to compare its tones.' : 'You confused no tones.'}
+          message={hasMistakes ? 'Tap a pair to hear it in the guide.' : 'You confused no tones.'}
         />
         {hasMistakes && (
           <ListCard>
@@ -61,7 +62,10 @@ export function PracticeResult({ answers }: { answers: Answer[] }): ReactNode {
           </ListCard>
         )}
       </>
-      <ToneScoresCard answers={answers} />
+      <>
+        <ToneScoresCard answers={answers} />
+        <PractisedWordList answers={answers} />
+      </>
     </TwoColumnScrollView>
   );
 }

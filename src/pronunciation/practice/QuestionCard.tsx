@@ -49,7 +49,13 @@ export function QuestionCard({ answer, onClearFrom }: QuestionCardProps): ReactN
       <View style={isWideWindow && styles.pane}>
         <Headword thai={answer.word.thai} scale={textScale} />
         <View style={[styles.details, isShortWindow && styles.row]}>
-          <AppText color="textSecondary" align="center" style={styles.meaning}>
+          <AppText
+            color="textSecondary"
+            align="center"
+            scale={textScale}
+            numberOfLines={2}
+            style={styles.meaning}
+          >
             {answer.word.meaning}
           </AppText>
           {hasThaiVoice && <SpeakButton thai={spokenThai} />}

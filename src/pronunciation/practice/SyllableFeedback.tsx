@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { splitSyllables } from '../paiboon';
@@ -36,16 +35,14 @@ export function SyllableFeedback({ answer, scale }: { answer: Answer; scale: num
             </AppText>
             <AppText variant="caption" color="textMuted">
               {TONE_LABELS[tone]}
-              {isWrong && (
-                <AppText variant="caption" color="danger">{`, not ${chosenTone}`}</AppText>
-              )}
             </AppText>
-            <View style={styles.resultIcon}>
-              <Icon
-                name={isWrong ? 'close-circle' : 'checkmark-circle'}
-                color={isWrong ? 'danger' : 'text'}
-              />
-            </View>
+            {isWrong ? (
+              <AppText variant="captionStrong" color="danger">
+                not {chosenTone}
+              </AppText>
+            ) : (
+              <Icon name="checkmark-circle" size={18} />
+            )}
           </PressableSurface>
         );
       })}

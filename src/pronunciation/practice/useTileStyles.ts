@@ -4,11 +4,14 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 export const useTileStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   tile: {
-    minWidth: 112,
-    minHeight: 96,
+    flexGrow: 1,
+    minWidth: 58,
+    maxWidth: 128,
+    minHeight: 116,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.background,
     borderWidth: 1.5,
     borderColor: colors.border,
@@ -16,5 +19,4 @@ export const useTileStyles = createThemedStyles((colors) => ({
   },
   current: { backgroundColor: colors.tint, borderColor: colors.primary },
   wrong: { borderColor: colors.danger },
-  resultIcon: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

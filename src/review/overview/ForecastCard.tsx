@@ -8,8 +8,6 @@ import { Card } from '@/components/Card';
 import { formatCount } from '@/components/formatCount';
 import { createThemedStyles, spacing } from '@/theme';
 
-const BAR_HEIGHT_RANGE = { min: 4, max: 104 };
-
 interface ForecastCardProps {
   /** The cards due on each day from today. */
   counts: number[];
@@ -32,9 +30,9 @@ function ChartLabel({ text, isToday }: { text: string; isToday: boolean }): Reac
 
 export function ForecastCard({ counts, now }: ForecastCardProps): ReactNode {
   const styles = useStyles();
-  const heightPerCard = (BAR_HEIGHT_RANGE.max - BAR_HEIGHT_RANGE.min) / Math.max(1, ...counts);
+  const maxCount = Math.max(1, ...counts);
   return (
-    <Card>
+    <Card style={styles.card}>
       <AppText role="heading" variant="sectionTitle">
         Next {counts.length} days
       </AppText>
@@ -42,7 +40,6 @@ export function ForecastCard({ counts, now }: ForecastCardProps): ReactNode {
         {counts.map((count, dayOffset) => {
           const date = addDays(now, dayOffset);
           const isToday = dayOffset === 0;
-          const height = BAR_HEIGHT_RANGE.min + count * heightPerCard;
           return (
             <View
               key={dayOffset}
@@ -50,8 +47,9 @@ export function ForecastCard({ counts, now }: ForecastCardProps): ReactNode {
               aria-label={`${isToday ? 'Today' : format(date, 'EEEE')}: ${formatCount(count, 'card')}`}
               style={styles.column}
             >
+              <View style={{ flexGrow: maxCount - count }} />
               <ChartLabel text={String(count)} isToday={isToday} />
-              <View style={[styles.bar, isToday && styles.todayBar, { height }]} />
+              <View style={[styles.bar, isToday && styles.todayBar, { flexGrow: count }]} />
               <ChartLabel text={format(date, 'EEE')} isToday={isToday} />
             </View>
           );
@@ -62,8 +60,14 @@ export function ForecastCard({ counts, now }: ForecastCardProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
+  card: { flexGrow: 1 },
+  chart: { flexGrow: 1, minHeight: 112, flexDirection: 'row', marginHorizontal: -spacing.xs },
   column: { flex: 1 },
-  bar: { margin: spacing.xs, backgroundColor: colors.tintStrong, borderRadius: spacing.sm },
+  bar: {
+    minHeight: spacing.xs,
+    margin: spacing.xs,
+    backgroundColor: colors.tintStrong,
+    borderRadius: spacing.sm,
+  },
   todayBar: { backgroundColor: colors.primary },
 }));

@@ -9,6 +9,7 @@ import { SourceLine } from '@/pronunciation/SourceLine';
 import { durationsMs, spacing } from '@/theme';
 import type { SavedWord } from '@/vocab/savedWord';
 
+const MAX_HEADLINE_LENGTH = 16;
 const REVEAL_ANIMATION = FadeInDown.duration(durationsMs.transition);
 
 export function CardBack({ word, scale }: { word: SavedWord; scale: number }): ReactNode {
@@ -20,7 +21,11 @@ export function CardBack({ word, scale }: { word: SavedWord; scale: number }): R
     <Animated.View entering={REVEAL_ANIMATION} style={styles.back}>
       <View style={styles.definition}>
         {word.pos !== '' && <SectionLabel align="center">{word.pos}</SectionLabel>}
-        <AppText variant="headline" align="center" scale={scale}>
+        <AppText
+          variant={word.meaning.length > MAX_HEADLINE_LENGTH ? 'sectionTitle' : 'screenTitle'}
+          align="center"
+          scale={scale}
+        >
           {word.meaning}
         </AppText>
       </View>

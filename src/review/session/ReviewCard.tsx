@@ -1,5 +1,5 @@
-import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, Pressable, type ScrollView, View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Pressable, type ScrollView, View } from 'react-native';
 
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
@@ -8,8 +8,8 @@ import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, spacing, useIsWideWindow } from '@/theme';
 import type { SavedWord } from '@/vocab/savedWord';
 
-/** How much of the front stays in view when the card must scroll to show its back. */
-const VISIBLE_FRONT_HEIGHT = 210;
+/** Enough for the meaning at the largest text size. */
+const MIN_VISIBLE_BACK_HEIGHT = 160;
 
 interface ReviewCardProps {
   word: SavedWord;
@@ -22,28 +22,37 @@ export function ReviewCard({ word, isRevealed, onReveal }: ReviewCardProps): Rea
   const textScale = useSetting('textScale');
   const isWideWindow = useIsWideWindow();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [backTop, setBackTop] = useState(0);
 
-  function scrollToBack({ nativeEvent }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({
-      y: Math.max(0, nativeEvent.layout.y - VISIBLE_FRONT_HEIGHT),
-    });
-  }
+  useEffect(() => {
+    const hiddenHeight = backTop + MIN_VISIBLE_BACK_HEIGHT - viewportHeight;
+    const isMeasured = backTop > 0 && viewportHeight > 0;
+    if (isMeasured && hiddenHeight > 0) scrollViewRef.current?.scrollTo({ y: hiddenHeight });
+  }, [backTop, viewportHeight]);
 
+  // Beside a long back, the front is centred in the viewport and not in the scrolling content.
+  const frontStyle = isWideWindow
+    ? [styles.frontPane, { minHeight: viewportHeight }]
+    : styles.front;
   return (
-    <ScrollCard ref={scrollViewRef}>
+    <ScrollCard
+      ref={scrollViewRef}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+    >
       {/* Screen readers reach the card's parts separately and use the reveal button below it. */}
       <Pressable
         accessible={false}
         onPress={onReveal}
         style={[styles.faces, isWideWindow && styles.row]}
       >
-        <View style={[styles.front, isWideWindow && styles.pane]}>
+        <View style={frontStyle}>
           <CardFront word={word} scale={textScale} />
         </View>
         {isRevealed && (
           <View
-            onLayout={scrollToBack}
-            style={[styles.back, isWideWindow ? [styles.pane, styles.beside] : styles.below]}
+            onLayout={({ nativeEvent }) => setBackTop(nativeEvent.layout.y)}
+            style={isWideWindow ? styles.backPane : styles.back}
           >
             <CardBack word={word} scale={textScale} />
           </View>
@@ -54,11 +63,16 @@ export function ReviewCard({ word, isRevealed, onReveal }: ReviewCardProps): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  faces: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  faces: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  pane: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  front: { flexGrow: 3, justifyContent: 'center' },
-  back: { flexGrow: 2, borderColor: colors.border },
-  below: { borderTopWidth: 1, paddingTop: spacing.lg },
-  beside: { borderLeftWidth: 1, paddingLeft: spacing.lg },
+  front: { flexGrow: 3, justifyContent: 'center', padding: spacing.md },
+  back: {
+    flexGrow: 2,
+    marginHorizontal: spacing.lg,
+    paddingVertical: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  frontPane: { flex: 1, alignSelf: 'flex-start', justifyContent: 'center', padding: spacing.md },
+  backPane: { flex: 1, padding: spacing.lg, borderLeftWidth: 1, borderColor: colors.border },
 }));
