@@ -19,6 +19,8 @@ interface PaneSheetProps {
   label: string;
   /** The sheet is shorter in a pane that lacks the room, and then scrolls. */
   maxHeight: number;
+  /** The height of the parent view, without the bottom safe-area inset. */
+  paneHeight: number;
   /** Shares the first row with the Close button. */
   header: ReactNode;
   /** Pinned below the scrolling content. */
@@ -32,6 +34,7 @@ interface PaneSheetProps {
 export function PaneSheet({
   label,
   maxHeight,
+  paneHeight,
   header,
   footer,
   children,
@@ -40,7 +43,8 @@ export function PaneSheet({
 }: PaneSheetProps): ReactNode {
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
-  const snapPoints = useMemo(() => [maxHeight + bottomInset], [maxHeight, bottomInset]);
+  const height = Math.min(maxHeight, paneHeight - spacing.sm) + bottomInset;
+  const snapPoints = useMemo(() => [height], [height]);
   useBackHandler(true, onClose);
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
 
@@ -52,6 +56,8 @@ export function PaneSheet({
     >
       <Pressable aria-hidden testID="sheet-scrim" onPress={onClose} style={styles.scrim} />
       <BottomSheet
+        // A mounted BottomSheet can keep its old position when its parent is resized.
+        key={paneHeight}
         // The default background and handle are screen-reader stops that do nothing.
         accessible={false}
         accessibilityLabel={null}
@@ -63,7 +69,6 @@ export function PaneSheet({
         enableOverDrag={false}
         enablePanDownToClose
         snapPoints={snapPoints}
-        topInset={spacing.sm}
         onClose={onClose}
         style={styles.sheet}
       >

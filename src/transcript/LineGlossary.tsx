@@ -36,7 +36,7 @@ export function LineGlossary({
             {isHidden ? (
               <Romanisation text={lemma.romanisation} scale={0.85} />
             ) : (
-              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              <AppText variant="caption" color="textSecondary" numberOfLines={2}>
                 {gloss}
               </AppText>
             )}
@@ -50,9 +50,12 @@ export function LineGlossary({
 const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
-    maxWidth: 180,
+    flexBasis: '30%',
+    flexGrow: 1,
+    maxWidth: '32.5%',
     paddingHorizontal: spacing.md,
-    paddingBottom: 6,
+    paddingTop: 2,
+    paddingBottom: spacing.sm,
     backgroundColor: colors.tint,
     borderRadius: radii.button,
   },

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { LineWordsProps } from './lines/LineWords';
 import { TranscriptRow } from './lines/TranscriptRow';
 import { useFollowPlayback } from './lines/useFollowPlayback';
+import { SkeletonRow } from './TranscriptSkeleton';
 import { usePressWord } from './usePressWord';
 import type { TranscriptLine } from '@/api/types';
 import { Button } from '@/components/Button';
-import { usePlayback } from '@/player/PlaybackContext';
+import { usePlaybackSelector } from '@/player/PlaybackContext';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 
 interface TranscriptListProps extends Pick<LineWordsProps, 'lemmasById' | 'scale'> {
@@ -27,25 +28,16 @@ export function TranscriptList({
   scale,
   footer,
 }: TranscriptListProps): ReactNode {
-  const { seekToLine } = usePlayback();
+  const hasEnded = usePlaybackSelector((playback) => playback.hasEnded);
   const pressWord = usePressWord();
-  const { isFollowing, returnToCurrentLine, listProps } = useFollowPlayback();
+  const { isPositioned, isFollowing, returnToCurrentLine, listProps } = useFollowPlayback();
 
   // The list renders every row again when renderLine changes.
   const renderLine = useCallback<ListRenderItem<TranscriptLine>>(
     ({ item: line }) => (
-      <TranscriptRow
-        line={line}
-        lemmasById={lemmasById}
-        scale={scale}
-        onPressWord={pressWord}
-        onSeek={() => {
-          seekToLine(line.index);
-          returnToCurrentLine();
-        }}
-      />
+      <TranscriptRow line={line} lemmasById={lemmasById} scale={scale} onPressWord={pressWord} />
     ),
-    [lemmasById, pressWord, returnToCurrentLine, scale, seekToLine],
+    [lemmasById, pressWord, scale],
   );
 
   return (
@@ -55,11 +47,11 @@ export function TranscriptList({
         testID="transcript"
         data={lines}
         keyExtractor={getLineKey}
-        renderItem={renderLine}
+        renderItem={isPositioned ? renderLine : () => <SkeletonRow />}
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}
       />
-      {!isFollowing && (
+      {!isFollowing && !hasEnded && (
         <Button
           icon="locate-outline"
           label="Current line"
@@ -73,7 +65,7 @@ export function TranscriptList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingVertical: 6 },
+  content: { paddingVertical: spacing.xs },
   returnButton: {
     position: 'absolute',
     bottom: spacing.sm,

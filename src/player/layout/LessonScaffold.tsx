@@ -3,7 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import type { Frame } from './frames';
 import type { LessonLayout } from './useLessonLayout';
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, radii } from '@/theme';
 
 interface LessonScaffoldProps {
   lessonLayout: LessonLayout;
@@ -37,7 +37,12 @@ export function LessonScaffold({
       {frames.details && <View style={[styles.region, frames.details]}>{details}</View>}
       <View
         testID="study-region"
-        style={[styles.region, styles.study, extendToWindowBottom(frames.study)]}
+        style={[
+          styles.region,
+          styles.study,
+          frames.details && styles.sideStudy,
+          extendToWindowBottom(frames.study),
+        ]}
       >
         {study}
       </View>
@@ -51,4 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
   video: { backgroundColor: colors.video },
   // Clips sheets and toasts, which must never cover the video.
   study: { overflow: 'hidden' },
+  sideStudy: { borderTopLeftRadius: radii.button, borderTopRightRadius: radii.button },
 }));

@@ -9,7 +9,7 @@ const VIDEO_ASPECT_RATIO = 16 / 9;
 const MAX_STACKED_VIDEO_HEIGHT_RATIO = 0.36;
 const HEADER_HEIGHT = 56;
 const VERTICAL_HEADER_WIDTH = 52;
-const MIN_CONTROLS_WIDTH = 320;
+const MIN_CONTROLS_WIDTH = 328;
 const MIN_CONTROLS_HEIGHT = 56;
 // One transcript line and the controls.
 const MIN_STUDY_HEIGHT = 220;
@@ -86,8 +86,8 @@ function computeSideBySideFrames(safeArea: Frame): LessonFrames {
     return { header, video, study, details: remainder };
   }
   const [header, body] = splitAtHeight(safeArea, HEADER_HEIGHT);
-  const [, panes] = splitAtWidth(body, spacing.sm);
-  const [column, study] = splitAtWidth(panes, columnWidth);
+  const [pane, study] = splitAtWidth(body, columnWidth);
+  const column = { ...pane, left: pane.left + spacing.sm, width: pane.width - 2 * spacing.sm };
   const [video, details] = splitAtHeight(column, fitVideoHeight(column.width, column.height / 2));
   return { header, video, study, details };
 }

@@ -50,6 +50,7 @@ export function createPlaybackState({ lines, startMs, options }: PlaybackSetup):
     isLineFinished: false,
     lineStop: null,
     repeatNumber: 1,
+    seekRequestCount: 0,
     hasEnded: false,
   };
   setPosition(state, Math.min(startMs, getLine(lines, lines.length - 1).startMs));
@@ -77,11 +78,11 @@ function handleEvent(transition: Transition, event: PlaybackEvent): void {
       if (state.suspension) state.suspension = { shouldResume: false };
       return pausePlayback(transition);
     case 'lineRequested':
-      return playLine(transition, event.lineIndex);
+      return playRequestedLine(transition, event.lineIndex);
     case 'replayRequested':
-      return playLine(transition, state.lineIndex);
+      return playRequestedLine(transition, state.lineIndex);
     case 'previousRequested':
-      return playLine(transition, Math.max(state.lineIndex - 1, 0));
+      return playRequestedLine(transition, Math.max(state.lineIndex - 1, 0));
     case 'nextRequested':
       return playNextLine(transition);
     case 'loopToggled':
@@ -118,10 +119,15 @@ function handleEvent(transition: Transition, event: PlaybackEvent): void {
   }
 }
 
+function playRequestedLine(transition: Transition, lineIndex: number): void {
+  transition.state.seekRequestCount += 1;
+  playLine(transition, lineIndex);
+}
+
 function playNextLine(transition: Transition): void {
   const { state } = transition;
   const nextIndex = isBeforeFirstLine(state) ? 0 : state.lineIndex + 1;
-  if (nextIndex < state.lines.length) playLine(transition, nextIndex);
+  if (nextIndex < state.lines.length) playRequestedLine(transition, nextIndex);
 }
 
 function changeOptions(transition: Transition, options: PlaybackOptions): void {

@@ -17,6 +17,7 @@ export interface PlaybackSnapshot {
   shadowingPhase: 'listening' | 'speaking' | null;
   shadowingTurn: ShadowingTurn | null;
   repeatNumber: number;
+  seekRequestCount: number;
 }
 
 export function buildSnapshot(state: PlaybackState): PlaybackSnapshot {
@@ -36,5 +37,6 @@ export function buildSnapshot(state: PlaybackState): PlaybackSnapshot {
     shadowingPhase: isShadowing ? shadowingPhase : null,
     shadowingTurn,
     repeatNumber: Math.min(state.repeatNumber, state.options.shadowingRepeatCount),
+    seekRequestCount: state.seekRequestCount,
   };
 }

@@ -49,6 +49,8 @@ export interface PlaybackState {
   lineStop: { kind: 'paused' } | ShadowingTurn | null;
   /** The shadowing pass over the line, from 1. */
   repeatNumber: number;
+  /** How many seeks the learner has requested. Loop's and shadowing's seeks do not count. */
+  seekRequestCount: number;
   hasEnded: boolean;
 }
 

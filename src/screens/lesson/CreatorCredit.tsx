@@ -1,46 +1,27 @@
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Lesson } from '@/api/types';
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { PressableSurface } from '@/components/PressableSurface';
-import { useShowToast } from '@/components/Toast';
+import { TextLink } from '@/components/TextLink';
 import { MIN_TOUCH_TARGET } from '@/theme';
 
 export function CreatorCredit({ lesson }: { lesson: Lesson }): ReactNode {
-  const showToast = useShowToast();
   if (lesson.creatorName === '') return null;
-
-  const label = `Video by ${lesson.creatorName}`;
-  const text = (
-    <AppText variant="caption" color="textSecondary" align="center" style={styles.text}>
-      {label}
-    </AppText>
-  );
-  if (lesson.creatorUrl === '') return <View style={styles.credit}>{text}</View>;
+  const label = `By ${lesson.creatorName}`;
   return (
-    <PressableSurface
-      role="link"
-      aria-label={label}
-      onPress={() =>
-        Linking.openURL(lesson.creatorUrl).catch(() => showToast('The link couldn’t be opened'))
-      }
-      style={styles.credit}
-    >
-      {text}
-      <Icon name="open-outline" size={14} color="textSecondary" />
-    </PressableSurface>
+    <View style={styles.credit}>
+      {lesson.creatorUrl === '' ? (
+        <AppText variant="caption" color="textMuted" align="center">
+          {label}
+        </AppText>
+      ) : (
+        <TextLink label={label} url={lesson.creatorUrl} />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  credit: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-  },
-  text: { flexShrink: 1 },
+  credit: { minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

@@ -14,6 +14,8 @@ import { focusToggled, sheetChanged } from '@/transcript/transcriptSlice';
 import { useTranscriptDispatch, useTranscriptSelector } from '@/transcript/TranscriptStore';
 
 const MIN_WIDTH_FOR_ICONS_AND_LABELS = 380;
+// Two lines fill the header at this scale.
+const MAX_TITLE_SYSTEM_SCALE = 1.4;
 
 export function LessonHeader(): ReactNode {
   const navigation = useNavigation();
@@ -44,7 +46,13 @@ export function LessonHeader(): ReactNode {
       <View style={styles.title}>
         {isTabletop && <LinePosition hasProgressBar={isUnfolded} />}
         {!isTabletop && !isVertical && (
-          <AppText role="heading" variant="bodyStrong" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SYSTEM_SCALE}
+            style={styles.titleText}
+          >
             {lesson.title}
           </AppText>
         )}
@@ -86,6 +94,7 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
   column: { flex: 1, alignItems: 'center' },
   title: { flex: 1 },
+  titleText: { lineHeight: 20 },
   chipRow: {
     alignSelf: 'stretch',
     flexDirection: 'row',

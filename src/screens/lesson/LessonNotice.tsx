@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
+import { useIsOnline } from '@/device/connectivity';
 import { radii, spacing } from '@/theme';
 
 const SKELETON_LINE_WIDTHS = ['80%', '60%', '70%'] as const;
@@ -20,6 +23,39 @@ export function LessonNotice({ title, ...emptyStateProps }: LessonNoticeProps): 
       <StackHeader title={title} />
       <EmptyState {...emptyStateProps} />
     </Screen>
+  );
+}
+
+export function UnreachableLesson({
+  title,
+  onRetry,
+}: {
+  title: string;
+  onRetry: () => void;
+}): ReactNode {
+  const message = useIsOnline()
+    ? 'This lesson couldn’t be loaded'
+    : 'Connect to the internet to load this lesson';
+  return (
+    <LessonNotice title={title} icon="cloud-offline-outline" message={message}>
+      <Button label="Retry" onPress={onRetry} />
+    </LessonNotice>
+  );
+}
+
+export function WithdrawnLesson({ title }: { title: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <LessonNotice
+      title={title}
+      icon="archive-outline"
+      message="This lesson is no longer available. Words you saved from it are still in Vocab."
+    >
+      <Button
+        label="Back to lessons"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Lessons' }, { pop: true })}
+      />
+    </LessonNotice>
   );
 }
 

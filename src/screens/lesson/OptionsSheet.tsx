@@ -14,7 +14,7 @@ import { settingsChanged } from '@/settings/settingsSlice';
 import { useSetting } from '@/settings/useSetting';
 import { useAppDispatch } from '@/store/hooks';
 
-const SHEET_HEIGHT = 560;
+const SHEET_HEIGHT = 500;
 const TITLE = 'Lesson options';
 
 export function OptionsSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -25,6 +25,7 @@ export function OptionsSheet({ onClose }: { onClose: () => void }): ReactNode {
     <PaneSheet
       label={TITLE}
       maxHeight={SHEET_HEIGHT}
+      paneHeight={lessonLayout.frames.study.height}
       header={
         <AppText role="heading" variant="sectionTitle" style={styles.title}>
           {TITLE}

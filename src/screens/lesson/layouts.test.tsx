@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { advanceTime, openDeepLink, setWindowSize } from '@/testing/device';
 import { pressWord, renderLesson } from '@/testing/lesson';
 import { pressControl, renderApp } from '@/testing/renderApp';
+import { restartApp } from '@/testing/restartApp';
 
 const PHONE = { width: 390, height: 844 };
 const FOLDED = { width: 344, height: 882 };
@@ -67,6 +68,16 @@ test('leaving the tabletop layout releases the wake lock', async () => {
   expect([...wakeLockTags]).toEqual([]);
 });
 
+test('a screen pushed over the tabletop layout releases the wake lock', async () => {
+  setWindowSize(UNFOLDED_PORTRAIT);
+  await renderLesson();
+  await pressWord(2, 'เย็น');
+
+  await pressControl('yen, mid tone');
+
+  expect([...wakeLockTags]).toEqual([]);
+});
+
 test('layout changes keep the player, the line, the loop and the selection', async () => {
   const { dependencies } = await renderLesson();
   await advanceTime(1000);
@@ -112,12 +123,10 @@ test('a layout chosen in More is remembered after a restart', async () => {
   const { dependencies } = await renderLesson();
   await pressControl('More');
   await pressControl('Folded');
-  await advanceTime(100);
-  screen.unmount();
 
-  await renderLesson({ dependencies });
+  await restartApp(dependencies, { url: 'siang://lessons/cafe' });
 
-  expect(getLayout()).toBe('folded');
+  expect(await screen.findByTestId('folded-layout')).toBeOnTheScreen();
 });
 
 test('an override applies only to its own window class and orientation', async () => {

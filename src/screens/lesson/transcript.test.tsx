@@ -52,8 +52,8 @@ test('the text size setting applies to the transcript', async () => {
 
 describe('following playback', () => {
   const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
-  // Rows are 100 pt high in a 900 pt list, and the current one has 280 pt above it.
-  const LINE_5_POSITION = expect.objectContaining({ y: 120 });
+  // Rows are 100 pt high. The previous row and a 4 pt margin stay in view.
+  const LINE_5_POSITION = expect.objectContaining({ y: 296 });
 
   async function renderLongLesson() {
     const lesson = buildLesson({ durationSec: 200 });
@@ -61,8 +61,11 @@ describe('following playback', () => {
     scrollTo.mockClear();
   }
 
-  function scrollTranscript(y: number) {
-    fireEvent.scroll(screen.getByTestId('transcript'), { nativeEvent: { contentOffset: { y } } });
+  function scrollTranscript(y: number, listHeight = 900) {
+    const sizes = { contentSize: { height: 5000 }, layoutMeasurement: { height: listHeight } };
+    fireEvent.scroll(screen.getByTestId('transcript'), {
+      nativeEvent: { ...sizes, contentOffset: { y } },
+    });
   }
 
   function dragTranscript(y: number) {
@@ -91,6 +94,15 @@ describe('following playback', () => {
     expect(scrollTo).not.toHaveBeenCalled();
   });
 
+  test('the list yields to a scroll that follows a tap on the current line', async () => {
+    await renderLongLesson();
+    await pressControl('Play line 1');
+
+    scrollTranscript(3000);
+
+    expect(screen.getByLabelText('Current line')).toBeOnTheScreen();
+  });
+
   test('"Current line" scrolls back', async () => {
     await renderLongLesson();
     dragTranscript(3000);
@@ -100,6 +112,27 @@ describe('following playback', () => {
     await advanceTime(50);
 
     expect(scrollTo).toHaveBeenLastCalledWith(LINE_5_POSITION);
+  });
+
+  test('a playback control scrolls back', async () => {
+    await renderLongLesson();
+    dragTranscript(3000);
+    await advanceSeconds(19);
+
+    await pressControl('Replay line');
+    await advanceTime(50);
+
+    expect(scrollTo).toHaveBeenLastCalledWith(LINE_5_POSITION);
+  });
+
+  test('an offset clamped by a taller list does not count as the learner scrolling', async () => {
+    await renderLongLesson();
+    await advanceSeconds(19);
+    scrollTranscript(296);
+
+    scrollTranscript(0, 5000);
+
+    expect(screen.queryByLabelText('Current line')).not.toBeOnTheScreen();
   });
 
   test('following resumes by itself if the current line stays in view', async () => {

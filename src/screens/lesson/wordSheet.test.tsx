@@ -2,7 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressAndroidBack } from '@/testing/device';
-import { buildTranscript } from '@/testing/factories';
+import { buildLesson, buildTranscript } from '@/testing/factories';
 import { pressWord, renderLesson, withinWordSheet } from '@/testing/lesson';
 import { pressControl } from '@/testing/renderApp';
 import { buildSavedWord } from '@/testing/wordFactories';
@@ -21,6 +21,25 @@ function buildEveningTranscript() {
   );
   return { ...transcript, lemmas };
 }
+
+test('acceptance 3: a subscriber sees the tones of a word and saves it to Vocab', async () => {
+  await renderLesson({
+    lessons: [buildLesson({ isPreview: false })],
+    isSubscribed: true,
+    words: [buildSavedWord({ thai: 'กาแฟ' })],
+  });
+
+  await pressWord(4, 'น้ำแข็ง');
+  expect(withinWordSheet().getByText('nám-kɛ̌ng')).toBeOnTheScreen();
+  expect(withinWordSheet().getAllByLabelText(/ tone$/)).toHaveLength(2);
+  expect(withinWordSheet().getByLabelText('nám, high tone')).toBeOnTheScreen();
+  expect(withinWordSheet().getByLabelText('kɛ̌ng, rising tone')).toBeOnTheScreen();
+
+  await pressControl('Save');
+  await pressControl('Back');
+  await pressControl('Vocab');
+  expect(screen.getByText('2 words')).toBeOnTheScreen();
+});
 
 test('Save stores the word and changes to "Saved ✓"', async () => {
   const { store } = await renderLesson();

@@ -7,19 +7,16 @@ import { LineHighlight } from './LineHighlight';
 import { LineWords, type LineWordsProps } from './LineWords';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { usePlaybackSelector } from '@/player/PlaybackContext';
+import { usePlayback, usePlaybackSelector } from '@/player/PlaybackContext';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 
-interface TranscriptRowProps extends LineWordsProps {
-  onSeek: () => void;
-}
-
-export function TranscriptRow({ onSeek, ...wordsProps }: TranscriptRowProps): ReactNode {
-  const { line, scale } = wordsProps;
+export function TranscriptRow(props: LineWordsProps): ReactNode {
+  const { line, scale } = props;
   const styles = useStyles();
   const showRomanisation = useSetting('showRomanisation');
+  const { seekToLine } = usePlayback();
   const isActive = usePlaybackSelector((playback) => playback.activeLineIndex === line.index);
   const seekColor = isActive ? 'text' : 'textMuted';
   return (
@@ -27,12 +24,12 @@ export function TranscriptRow({ onSeek, ...wordsProps }: TranscriptRowProps): Re
     <Pressable
       accessible={false}
       testID={`line-${line.index + 1}`}
-      onPress={onSeek}
+      onPress={() => seekToLine(line.index)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {/* The key stops a recycled row from fading out its previous line's highlight. */}
       <LineHighlight key={line.index} isActive={isActive} />
-      <LineWords {...wordsProps} />
+      <LineWords {...props} />
       <View style={styles.details}>
         <View style={styles.translation}>
           {showRomanisation && <Romanisation text={line.romanisation} scale={scale} />}
@@ -42,7 +39,7 @@ export function TranscriptRow({ onSeek, ...wordsProps }: TranscriptRowProps): Re
           role="button"
           aria-label={`Play line ${line.index + 1}`}
           aria-selected={isActive}
-          onPress={onSeek}
+          onPress={() => seekToLine(line.index)}
           style={({ pressed }) => [styles.seekButton, pressed && styles.pressed]}
         >
           <Icon name={isActive ? 'play-circle' : 'play-circle-outline'} color={seekColor} />
@@ -66,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.row,
   },
   pressed: { backgroundColor: colors.tint },
-  details: { flexDirection: 'row', paddingLeft: spacing.xs },
+  details: { flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.xs },
   translation: { flex: 1, gap: 2 },
   seekButton: {
     alignSelf: 'flex-end',

@@ -6,6 +6,7 @@ import { ThaiText } from '@/components/ThaiText';
 import { usePlayback } from '@/player/PlaybackContext';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { SpeakButton } from '@/pronunciation/SpeakButton';
+import { getSpokenSpelling } from '@/pronunciation/spokenSpelling';
 import { spacing } from '@/theme';
 
 interface WordHeadingProps {
@@ -29,7 +30,7 @@ export function WordHeading({ lemma, isCompact, scale }: WordHeadingProps): Reac
         />
       </View>
       <SpeakButton
-        thai={lemma.thai}
+        thai={getSpokenSpelling(lemma)}
         variant={isCompact ? 'plain' : 'surface'}
         onBeforeSpeak={suspendPlayback}
       />

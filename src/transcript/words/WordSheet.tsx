@@ -19,12 +19,13 @@ import { usePlayback } from '@/player/PlaybackContext';
 import { SourceLine } from '@/pronunciation/SourceLine';
 import { ToneTiles } from '@/pronunciation/ToneTiles';
 import { useSetting } from '@/settings/useSetting';
-import { MIN_TOUCH_TARGET } from '@/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@/theme';
 import type { WordSource } from '@/vocab/saveWords';
 
-const SHEET_HEIGHT = 450;
+const FIXED_CONTENT_HEIGHT = 190;
+const SCALED_CONTENT_HEIGHT = 250;
 // In a shorter pane, smaller headings keep the meaning in view.
-const MIN_REGULAR_PANE_HEIGHT = 340;
+const MIN_REGULAR_PANE_HEIGHT = 400;
 
 interface WordSheetProps {
   word: WordSource;
@@ -42,10 +43,10 @@ export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactN
   const entryQuery = useDictionaryEntry(lemma.id);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const [fittingSense, ...otherSenses] = orderSenses(lemma, token.meaningIndex);
-  const isCompact = paneHeight < MIN_REGULAR_PANE_HEIGHT * scale;
+  const isCompact = paneHeight < MIN_REGULAR_PANE_HEIGHT;
 
   function scrollToResult({ nativeEvent }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y });
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - spacing.md });
   }
 
   const footer = (
@@ -56,7 +57,7 @@ export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactN
           variant="secondary"
           disabled={entryQuery.isFetching}
           onPress={() => void entryQuery.refetch()}
-          style={[styles.moreButton, isCompact && styles.compactButton]}
+          style={[styles.shrinkable, isCompact && styles.compactButton]}
         />
       )}
       <SaveButton word={word} style={[styles.saveButton, isCompact && styles.compactButton]} />
@@ -66,17 +67,24 @@ export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactN
   return (
     <PaneSheet
       label="Word"
-      maxHeight={SHEET_HEIGHT * scale}
+      maxHeight={FIXED_CONTENT_HEIGHT + SCALED_CONTENT_HEIGHT * scale}
+      paneHeight={paneHeight}
       header={<WordHeading lemma={lemma} isCompact={isCompact} scale={scale} />}
       footer={footer}
       scrollViewRef={scrollViewRef}
       onClose={onClose}
     >
       <View>
-        <SectionLabel>{fittingSense?.pos}</SectionLabel>
-        <AppText variant={isCompact ? 'sectionTitle' : 'headline'} scale={scale}>
-          {fittingSense?.meaning}
-        </AppText>
+        <View style={isCompact && styles.compactSense}>
+          <SectionLabel>{fittingSense?.pos}</SectionLabel>
+          <AppText
+            variant={isCompact ? 'sectionTitle' : 'headline'}
+            scale={scale}
+            style={styles.shrinkable}
+          >
+            {fittingSense?.meaning}
+          </AppText>
+        </View>
         <SenseList senses={otherSenses} scale={scale} />
       </View>
       <ToneTiles romanisation={lemma.romanisation} scale={scale} />
@@ -100,7 +108,8 @@ export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  moreButton: { flexShrink: 1 },
+  compactSense: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  shrinkable: { flexShrink: 1 },
   saveButton: { flexGrow: 1 },
   compactButton: { minHeight: MIN_TOUCH_TARGET },
 });
