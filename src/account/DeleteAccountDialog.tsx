@@ -41,7 +41,7 @@ export function DeleteAccountDialog({ email, onClose }: DeleteAccountDialogProps
   return (
     <Dialog
       title="Delete your account?"
-      message={`This permanently deletes the account for ${email}. Your saved words stay on this device. It doesn’t cancel a subscription: do that under Manage.`}
+      message={`This permanently deletes the account for ${email}. Your saved words stay on this device. A subscription continues until you cancel it under Manage.`}
       onDismiss={() => !deletion.isPending && onClose()}
     >
       {deletion.isError && <InlineAlert message={describeApiError(deletion.error)} />}

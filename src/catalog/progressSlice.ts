@@ -18,7 +18,7 @@ export const progressSchema = z.object({
 });
 
 export type Progress = z.infer<typeof progressSchema>;
-export type ResumePoint = z.infer<typeof resumePointSchema>;
+type ResumePoint = z.infer<typeof resumePointSchema>;
 
 const initialState: Progress = { resumePoints: [], completedLessonIds: [] };
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { BillingSwitches } from '../../dev/fakes/fakeBilling';
-import { advanceTime, returnToForeground } from '@/testing/device';
+import { advanceTime, openDeepLink, returnToForeground } from '@/testing/device';
 import { buildLesson } from '@/testing/factories';
 import { renderLesson } from '@/testing/lesson';
 import { pressControl, renderApp } from '@/testing/renderApp';
@@ -31,6 +31,16 @@ describe('access', () => {
 
     expect(await screen.findByText('$59.99 / year')).toBeOnTheScreen();
     expect(screen.queryByTestId('transcript')).toBeNull();
+  });
+
+  test('a deep link that arrives during a free preview is checked too', async () => {
+    await renderLesson({
+      lessons: [buildLesson(), buildLesson({ id: 'market', isPreview: false })],
+    });
+
+    await openDeepLink('siang://lessons/market');
+
+    expect(await screen.findByText('$59.99 / year')).toBeOnTheScreen();
   });
 
   test('"Open in lesson" shows the Paywall for a locked lesson', async () => {

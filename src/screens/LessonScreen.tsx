@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { LessonNotice, PendingLesson } from './lesson/LessonNotice';
 import { LessonView } from './lesson/LessonView';
@@ -14,7 +14,16 @@ import { CONFIRM_SUBSCRIPTION_MESSAGE } from '@/subscription/messages';
 import { Paywall } from '@/subscription/paywall/Paywall';
 import { useLessonAccess } from '@/subscription/useLessonAccess';
 
-function UnlockedLesson({ lesson, startMs }: { lesson: Lesson; startMs?: number }): ReactNode {
+interface UnlockedLessonProps {
+  lesson: Lesson;
+  startMs: number | undefined;
+}
+
+// Memoised, because LessonGate renders on every catalog and entitlement refresh.
+const UnlockedLesson = memo(function UnlockedLesson({
+  lesson,
+  startMs,
+}: UnlockedLessonProps): ReactNode {
   const store = useAppStore();
   const [resumePoint] = useState(() => selectResumePoint(store.getState(), lesson.id));
   return (
@@ -25,7 +34,7 @@ function UnlockedLesson({ lesson, startMs }: { lesson: Lesson; startMs?: number 
       onComplete={() => store.dispatch(lessonCompleted(lesson.id))}
     />
   );
-}
+});
 
 function LessonGate({ lessonId, startMs }: LessonParams): ReactNode {
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@/testing/device';
 import { buildLesson } from '@/testing/factories';
@@ -129,7 +129,7 @@ describe('progress', () => {
     await screen.findByTestId('transcript');
     await advanceSeconds(1);
 
-    expect(within(screen.getByTestId('line-4')).getByLabelText(/^Play line/)).toBeSelected();
+    expect(screen.getByLabelText('Play line 4')).toBeSelected();
   });
 
   test('a link’s start time takes precedence over the resume point', async () => {
@@ -139,7 +139,7 @@ describe('progress', () => {
     await screen.findByTestId('transcript');
     await advanceSeconds(1);
 
-    expect(within(screen.getByTestId('line-2')).getByLabelText(/^Play line/)).toBeSelected();
+    expect(screen.getByLabelText('Play line 2')).toBeSelected();
   });
 
   test('a withdrawn lesson is not offered under Continue watching', async () => {

@@ -13,7 +13,7 @@ function LessonsContent(): ReactNode {
   if (!lessons && refreshStatus === 'failed') {
     return (
       <EmptyState icon="cloud-offline-outline" message="Connect to the internet to load lessons">
-        <Button label="Retry" icon="refresh" onPress={refreshLessons} />
+        <Button label="Retry" onPress={refreshLessons} />
       </EmptyState>
     );
   }

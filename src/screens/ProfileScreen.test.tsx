@@ -4,8 +4,23 @@ import { Linking, Platform } from 'react-native';
 import { deleteLocalData } from '@/store/deleteLocalData';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { restartApp } from '@/testing/restartApp';
+import { startReview } from '@/testing/review';
+import { buildSavedWord } from '@/testing/wordFactories';
 
 const url = 'siang://profile';
+
+test('acceptance 12: at 150% text size, a review card’s Thai is larger', async () => {
+  await renderApp({ words: [buildSavedWord({ thai: 'กาแฟ' })] });
+  await startReview();
+  expect(screen.getByRole('heading', { name: 'กาแฟ' })).toHaveStyle({ fontSize: 56 });
+  await pressControl('Close review');
+
+  await pressControl('Profile');
+  fireEvent(screen.getByLabelText('Text size'), 'valueChange', 150);
+  await startReview();
+
+  expect(screen.getByRole('heading', { name: 'กาแฟ' })).toHaveStyle({ fontSize: 84 });
+});
 
 test('the text size slider scales its preview', async () => {
   await renderApp({ url });
@@ -54,6 +69,14 @@ test('a purchase from Profile returns there with the new status', async () => {
 
   expect(screen.getByText('Siang Plus · Yearly')).toBeOnTheScreen();
   expect(screen.getByText('Free trial ends 16 January')).toBeOnTheScreen();
+});
+
+test('Restore purchases says when there is nothing to restore', async () => {
+  await renderApp({ url });
+
+  await pressControl('Restore purchases');
+
+  expect(screen.getByText('No subscription to restore')).toBeOnTheScreen();
 });
 
 test('Manage opens the subscriptions page of the platform’s store', async () => {

@@ -3,11 +3,13 @@ import { ActivityIndicator } from 'react-native';
 
 import { useIsBillingBusy, useRestore } from './usePurchases';
 import { ListRow } from '@/components/ListRow';
+import { useShowToast } from '@/components/Toast';
 import { useColors } from '@/theme';
 
 export function RestoreRow(): ReactNode {
   const colors = useColors();
-  const restore = useRestore();
+  const showToast = useShowToast();
+  const restore = useRestore(({ message }) => showToast(message));
   const isBusy = useIsBillingBusy();
   return (
     <ListRow

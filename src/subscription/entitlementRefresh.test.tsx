@@ -1,8 +1,26 @@
+import { screen } from '@testing-library/react-native';
+
 import { SLOW_CALL_DURATION_MS } from '../../dev/fakes/fakeBilling';
 import { advanceTime, returnToForeground } from '@/testing/device';
 import { buildEntitlement } from '@/testing/factories';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { restartApp } from '@/testing/restartApp';
+import { answerCard, startReview } from '@/testing/review';
+import { buildSavedWord } from '@/testing/wordFactories';
+
+test('acceptance 7: after the subscription expires, a review session runs normally', async () => {
+  const words = [buildSavedWord({ thai: 'กาแฟ' }), buildSavedWord({ thai: 'เย็น' })];
+  const { dependencies, store } = await renderApp({ isSubscribed: true, words });
+  dependencies.billing.switches.subscription = 'expired';
+  await returnToForeground();
+
+  await startReview();
+  await answerCard('Good');
+  await answerCard('Good');
+
+  expect(store.getState().entitlement.active).toBe(false);
+  expect(screen.getByText('2 cards done')).toBeOnTheScreen();
+});
 
 test('the entitlement is refreshed at launch', async () => {
   const { dependencies } = await renderApp({ isSubscribed: true });

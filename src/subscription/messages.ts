@@ -1,8 +1,6 @@
 import { hasBillingErrorCode } from './billing';
 
 export const CONFIRM_SUBSCRIPTION_MESSAGE = 'Connect to the internet to confirm your subscription';
-export const AWAITING_APPROVAL_MESSAGE =
-  'Your payment is awaiting approval. Lessons unlock once it goes through.';
 
 export function describeBillingError(error: unknown): string {
   if (hasBillingErrorCode(error, 'refused')) {

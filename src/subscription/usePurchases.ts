@@ -1,6 +1,7 @@
+// The callbacks of these mutations run even if the caller unmounts before the store replies.
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { hasBillingErrorCode, type PlanId } from './billing';
+import { type Billing, hasBillingErrorCode, type PlanId } from './billing';
 import type { Entitlement } from './entitlement';
 import { entitlementReceived } from './entitlementSlice';
 import { describeBillingError } from './messages';
@@ -10,38 +11,61 @@ import { useAppDispatch } from '@/store/hooks';
 
 const BILLING_MUTATION_KEY = ['billing'];
 
-export type PurchaseMutation = UseMutationResult<Entitlement, Error, PlanId>;
+/** Why a purchase or a restore did not unlock lessons. */
+export interface BillingNotice {
+  message: string;
+  isError: boolean;
+}
 
-/** Caches the entitlement even if the caller unmounts before the store replies. */
-export function usePurchase(): PurchaseMutation {
+type ShowNotice = (notice: BillingNotice) => void;
+type BillingMutation<Input> = UseMutationResult<Entitlement, Error, Input>;
+
+interface BillingMutationOptions<Input> {
+  callBilling: (billing: Billing, input: Input) => Promise<Entitlement>;
+  activeMessage: string;
+  inactiveMessage: string;
+  showNotice: ShowNotice;
+}
+
+function useBillingMutation<Input>({
+  callBilling,
+  activeMessage,
+  inactiveMessage,
+  showNotice,
+}: BillingMutationOptions<Input>): BillingMutation<Input> {
   const { billing } = useDependencies();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   return useMutation({
     mutationKey: BILLING_MUTATION_KEY,
-    mutationFn: (planId) => billing.purchase(planId),
+    mutationFn: (input) => callBilling(billing, input),
     onSuccess(entitlement) {
       dispatch(entitlementReceived(entitlement));
-      if (entitlement.active) showToast('Welcome to Siang Plus');
+      if (entitlement.active) showToast(activeMessage);
+      else showNotice({ message: inactiveMessage, isError: false });
+    },
+    onError(error) {
+      if (hasBillingErrorCode(error, 'cancelled')) return;
+      showNotice({ message: describeBillingError(error), isError: true });
     },
   });
 }
 
-/** Reports its result in a toast. */
-export function useRestore(): UseMutationResult<Entitlement, Error, void> {
-  const { billing } = useDependencies();
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
-  return useMutation({
-    mutationKey: BILLING_MUTATION_KEY,
-    mutationFn: () => billing.restore(),
-    onSuccess(entitlement) {
-      dispatch(entitlementReceived(entitlement));
-      showToast(entitlement.active ? 'Subscription restored' : 'No subscription to restore');
-    },
-    onError(error) {
-      if (!hasBillingErrorCode(error, 'cancelled')) showToast(describeBillingError(error));
-    },
+export function usePurchase(showNotice: ShowNotice): BillingMutation<PlanId> {
+  return useBillingMutation({
+    callBilling: (billing, planId) => billing.purchase(planId),
+    activeMessage: 'Welcome to Siang Plus',
+    inactiveMessage: 'Your payment is awaiting approval. Lessons unlock once it goes through.',
+    showNotice,
+  });
+}
+
+export function useRestore(showNotice: ShowNotice): BillingMutation<void> {
+  return useBillingMutation({
+    callBilling: (billing) => billing.restore(),
+    activeMessage: 'Subscription restored',
+    inactiveMessage: 'No subscription to restore',
+    showNotice,
   });
 }
 

@@ -60,6 +60,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   activeBox: { borderWidth: 2, borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.015, color: 'transparent' },
+  input: {
+    // iOS sends no touches to a view whose opacity is below 0.01.
+    opacity: 0.015,
+    color: 'transparent',
+    // With text this narrow, a tap anywhere puts the caret at its end.
+    fontSize: 1,
+    padding: 0,
+  },
 }));

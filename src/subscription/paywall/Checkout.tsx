@@ -1,42 +1,39 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasBillingErrorCode, type Plan } from '../billing';
-import { AWAITING_APPROVAL_MESSAGE, describeBillingError } from '../messages';
+import type { Plan } from '../billing';
 import { formatPlanTerms } from '../planTerms';
-import type { PurchaseMutation } from '../usePurchases';
+import type { BillingNotice } from '../usePurchases';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import { LegalLinks } from '@/components/LegalLinks';
-import { useShowToast } from '@/components/Toast';
 import { spacing } from '@/theme';
 
 interface CheckoutProps {
   /** Undefined until the plans have loaded. */
   plan: Plan | undefined;
-  purchase: PurchaseMutation;
+  notice: BillingNotice | null;
+  isPurchasing: boolean;
   disabled: boolean;
-  onCancel: () => void;
+  onSubscribe: (plan: Plan) => void;
 }
 
-/** The selected plan's renewal terms, Subscribe with its result, and the legal links. */
-export function Checkout({ plan, purchase, disabled, onCancel }: CheckoutProps): ReactNode {
-  const showToast = useShowToast();
-  const hasFailed = purchase.isError && !hasBillingErrorCode(purchase.error, 'cancelled');
-  const isAwaitingApproval = purchase.isSuccess && !purchase.data.active;
-
-  function handleError(error: Error): void {
-    if (!hasBillingErrorCode(error, 'cancelled')) return;
-    showToast('Purchase cancelled');
-    onCancel();
-  }
-
+export function Checkout({
+  plan,
+  notice,
+  isPurchasing,
+  disabled,
+  onSubscribe,
+}: CheckoutProps): ReactNode {
   return (
     <View style={styles.checkout}>
-      {hasFailed && <InlineAlert align="center" message={describeBillingError(purchase.error)} />}
-      {isAwaitingApproval && (
-        <InlineAlert align="center" color="text" message={AWAITING_APPROVAL_MESSAGE} />
+      {notice && (
+        <InlineAlert
+          align="center"
+          color={notice.isError ? 'danger' : 'text'}
+          message={notice.message}
+        />
       )}
       {plan && (
         <AppText variant="caption" color="textMuted" align="center">
@@ -46,9 +43,9 @@ export function Checkout({ plan, purchase, disabled, onCancel }: CheckoutProps):
       <View>
         <Button
           label="Subscribe"
-          isBusy={purchase.isPending}
+          isBusy={isPurchasing}
           disabled={disabled || !plan}
-          onPress={() => plan && purchase.mutate(plan.id, { onError: handleError })}
+          onPress={() => plan && onSubscribe(plan)}
         />
         <LegalLinks />
       </View>

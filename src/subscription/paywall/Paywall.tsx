@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlanId } from '../billing';
-import { useIsBillingBusy, usePurchase, useRestore } from '../usePurchases';
+import { hasBillingErrorCode, type Plan, type PlanId } from '../billing';
+import { type BillingNotice, useIsBillingBusy, usePurchase, useRestore } from '../usePurchases';
 import { Checkout } from './Checkout';
 import { FreeVideoLink } from './FreeVideoLink';
 import { PaywallLayout } from './PaywallLayout';
@@ -19,13 +19,28 @@ import { spacing } from '@/theme';
 export function Paywall({ requestedLesson }: { requestedLesson?: Lesson }): ReactNode {
   const navigation = useNavigation();
   const plansQuery = usePlans();
-  const purchase = usePurchase();
-  const restore = useRestore();
+  const [notice, setNotice] = useState<BillingNotice | null>(null);
+  const purchase = usePurchase(setNotice);
+  const restore = useRestore(setNotice);
   const isBusy = useIsBillingBusy();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
   const plans = plansQuery.data ?? [];
   const plan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
   const closePaywall = () => navigation.goBack();
+
+  function startPurchase({ id }: Plan): void {
+    setNotice(null);
+    purchase.mutate(id, {
+      onError(error) {
+        if (hasBillingErrorCode(error, 'cancelled')) closePaywall();
+      },
+    });
+  }
+
+  function startRestore(): void {
+    setNotice(null);
+    restore.mutate();
+  }
 
   return (
     <Screen>
@@ -36,7 +51,7 @@ export function Paywall({ requestedLesson }: { requestedLesson?: Lesson }): Reac
           variant="plain"
           isBusy={restore.isPending}
           disabled={isBusy}
-          onPress={() => restore.mutate()}
+          onPress={startRestore}
         />
       </View>
       <PaywallLayout
@@ -49,7 +64,13 @@ export function Paywall({ requestedLesson }: { requestedLesson?: Lesson }): Reac
           />
         }
         checkout={
-          <Checkout plan={plan} purchase={purchase} disabled={isBusy} onCancel={closePaywall} />
+          <Checkout
+            plan={plan}
+            notice={notice}
+            isPurchasing={purchase.isPending}
+            disabled={isBusy}
+            onSubscribe={startPurchase}
+          />
         }
         videoLink={requestedLesson && <FreeVideoLink lesson={requestedLesson} />}
       />

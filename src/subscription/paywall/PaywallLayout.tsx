@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Benefits } from './Benefits';
+import { TranscriptSample } from './TranscriptSample';
 import { AppText } from '@/components/AppText';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -9,6 +10,7 @@ import { READABLE_WIDTH, spacing, useIsWideWindow } from '@/theme';
 
 /** In a shorter window, benefits above the plans would push Subscribe out of view. */
 const TALL_WINDOW_HEIGHT = 780;
+const MIN_WINDOW_HEIGHT_FOR_SAMPLE = 640;
 
 interface PaywallLayoutProps {
   plans: ReactNode;
@@ -29,24 +31,25 @@ function Headline({ variant }: { variant: 'screenTitle' | 'headline' }): ReactNo
 
 export function PaywallLayout({ plans, checkout, videoLink }: PaywallLayoutProps): ReactNode {
   const isWideWindow = useIsWideWindow();
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const windowHeight = useWindowDimensions().height;
 
   if (isWideWindow) {
     return (
       <ScreenScrollView contentContainerStyle={styles.panes}>
         <View style={styles.pane}>
           <Headline variant="screenTitle" />
+          {windowHeight >= MIN_WINDOW_HEIGHT_FOR_SAMPLE && <TranscriptSample />}
           <Benefits />
-          {videoLink}
         </View>
         <View style={styles.pane}>
           {plans}
           {checkout}
+          {videoLink}
         </View>
       </ScreenScrollView>
     );
   }
-  if (isTallWindow) {
+  if (windowHeight >= TALL_WINDOW_HEIGHT) {
     return (
       <ScreenScrollView contentContainerStyle={styles.tallContent}>
         <Headline variant="screenTitle" />
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
     paddingHorizontal: spacing.xl,
   },
-  pane: { flex: 1, maxWidth: READABLE_WIDTH, gap: spacing.xl },
+  pane: { flex: 1, maxWidth: READABLE_WIDTH, gap: spacing.lg },
   tallContent: { paddingBottom: 0 },
   bottomAligned: { marginTop: 'auto' },
 });
