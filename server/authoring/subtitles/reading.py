@@ -66,13 +66,19 @@ def decode_file(file: SubtitleFile, encodings: list[str]) -> str:
     if len(file.content) > MAX_FILE_BYTES:
         raise SubtitleError(file.name, f"is larger than {MAX_FILE_MB} MB.")
     # The default threshold rejects valid text that has many symbols or zero-width characters.
-    match = charset_normalizer.from_bytes(
+    matches = charset_normalizer.from_bytes(
         file.content, cp_isolation=encodings, threshold=math.inf
-    ).best()
+    )
+    # A few words of UTF-8 can also be valid in a legacy code page, and rank higher in it.
+    match = next(filter(is_multibyte_utf8, matches), matches.best())
     if match is None:
         cause = "is not a subtitle file, or has an unknown encoding. Save it as UTF-8."
         raise SubtitleError(file.name, cause)
     return LINE_ENDING_PATTERN.sub("\n", str(match).replace("\0", ""))
+
+
+def is_multibyte_utf8(match: charset_normalizer.CharsetMatch) -> bool:
+    return match.encoding == "utf_8" and match.multi_byte_usage > 0
 
 
 def parse_captions(file_name: str, text: str, subtitle_format: str) -> list[webvtt.Caption]:

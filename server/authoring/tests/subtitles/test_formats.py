@@ -81,3 +81,8 @@ def test_number_in_the_last_row_of_a_cue_is_text():
 @pytest.mark.parametrize("text", ["7:00 - 9:00 น.", "10:30:15 น.", "เปิด 7:00 --> 9:00"])
 def test_spoken_time_is_not_a_timestamp(text):
     assert read_thai(build_srt(text)) == [text]
+
+
+@pytest.mark.parametrize("word", ["สวัสดี", "มา", "หิว"])
+def test_utf8_file_that_is_also_valid_cp874_is_read_as_utf8(word):
+    assert read_thai(f"1\n00:00:01,000 --> 00:00:03,000\n{word}\n") == [word]
