@@ -11,7 +11,6 @@ THAI_LETTER_PATTERN = re.compile(r"[ก-ฺเ-๎]")
 LATIN_LETTER_PATTERN = re.compile(r"[A-Za-z]")
 # Both languages in one row: "สวัสดี / Hello".
 LANGUAGE_SEPARATOR_PATTERN = re.compile(r" / | ?\| ?")
-MIN_BILINGUAL_CUE_SHARE = 0.5
 # A teacher may speak much English, and a translation may quote Thai.
 MIN_THAI_CUE_SHARE = 0.2
 MIN_ENGLISH_LETTER_SHARE = 0.5
@@ -39,8 +38,8 @@ def get_thai_share(text: str) -> float | None:
 def split_languages(cues: list[Cue]) -> tuple[list[Cue], list[Cue]]:
     """Returns the Thai and the English track of a file.
 
-    Latin text is a translation if it is shown together with Thai and at least half of the Thai
-    has such text. Otherwise it is speech, such as a brand name, and stays in the Thai track.
+    Latin text is a translation if it is shown together with Thai and most of the Thai has such
+    text. Otherwise it is speech, such as a brand name, and stays in the Thai track.
     """
     cue_pairs = [split_cue(cue) for cue in cues]
     thai_cues = [thai_cue for thai_cue, _ in cue_pairs if thai_cue.rows]
@@ -55,7 +54,7 @@ def split_languages(cues: list[Cue]) -> tuple[list[Cue], list[Cue]]:
             translation_cues.append(english_cue)
         elif english_cue.rows:
             speech_cues.append(english_cue)
-    if len(translation_cues) < MIN_BILINGUAL_CUE_SHARE * len(thai_cues):
+    if len(translation_cues) <= len(thai_cues) / 2:
         return cues, []
     return speech_cues, translation_cues
 
@@ -68,6 +67,9 @@ def split_cue(cue: Cue) -> tuple[Cue, Cue]:
     rows = [part for row in cue.rows for part in split_bilingual_row(row)]
     thai_shares = [get_thai_share(row) for row in rows]
     max_thai_share = max(share or 0 for share in thai_shares)
+    # A number or a Latin name is its own translation.
+    if max_thai_share == 0 and len(rows) == 2 and rows[0] == rows[1]:
+        return replace(cue, rows=(rows[0],)), replace(cue, rows=(rows[1],))
     thai_rows: list[str] = []
     english_rows: list[str] = []
     is_english = False

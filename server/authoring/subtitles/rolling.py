@@ -5,7 +5,7 @@ from itertools import pairwise
 
 from authoring.subtitles.cues import Cue
 
-MAX_SCROLL_GAP_MS = 100
+MAX_SCROLL_GAP_MS = 500
 # YouTube scrolls with a cue of 10 ms that holds only the repeated row.
 MAX_TRANSITION_DURATION_MS = 50
 MIN_SPEECH_DURATION_MS = 250
@@ -32,23 +32,32 @@ def is_overlap_cue(cues: list[Cue], index: int) -> bool:
 
 def is_rolling_track(cues: list[Cue]) -> bool:
     """Decides for the whole track, because in an ordinary one a repeated row is said twice."""
-    scroll_count = 0
-    for previous_cue, cue in pairwise(cues):
-        row_count = count_repeated_rows(previous_cue, cue)
-        if row_count and any(cue.rows[row_count:]):
-            scroll_count += 1
-        elif row_count and 0 < cue.duration_ms <= MAX_TRANSITION_DURATION_MS:
-            return True
-    return scroll_count > 0 and scroll_count >= len(cues) / 2
+    scrolled_cues = [
+        cue
+        for previous_cue, cue in pairwise(cues)
+        if is_adjacent_cue(previous_cue, cue) and count_repeated_rows(previous_cue, cue)
+    ]
+    has_transition = any(0 < cue.duration_ms <= MAX_TRANSITION_DURATION_MS for cue in scrolled_cues)
+    return has_transition or sum(len(cue.rows) > 1 for cue in scrolled_cues) >= len(cues) / 2
+
+
+def is_auto_caption_track(cues: list[Cue]) -> bool:
+    """Without repeated rows, auto-captions scroll by showing each cue during the next one."""
+    overlap_count = sum(cue.start_ms < previous_cue.end_ms for previous_cue, cue in pairwise(cues))
+    return overlap_count > len(cues) / 2 or is_rolling_track(cues)
+
+
+def is_adjacent_cue(previous_cue: Cue, cue: Cue) -> bool:
+    return cue.start_ms - previous_cue.end_ms <= MAX_SCROLL_GAP_MS
 
 
 def count_repeated_rows(previous_cue: Cue, cue: Cue) -> int:
     """Returns the number of leading rows of `cue` that scrolled up from `previous_cue`."""
-    if cue.start_ms - previous_cue.end_ms > MAX_SCROLL_GAP_MS:
-        return 0
     previous_rows = tuple(row for row in previous_cue.rows if row)
-    # The bottom row is new speech, even if it equals the row above, except in a transition.
-    is_transition = cue.duration_ms <= MAX_TRANSITION_DURATION_MS
+    # The bottom row is new speech, even if it equals the row above, unless the cue only scrolls.
+    is_transition = is_adjacent_cue(previous_cue, cue) and (
+        cue.duration_ms <= MAX_TRANSITION_DURATION_MS or len(cue.rows) < len(previous_rows)
+    )
     max_row_count = len(cue.rows) if is_transition else len(cue.rows) - 1
     for row_count in range(min(max_row_count, len(previous_rows)), 0, -1):
         if cue.rows[:row_count] == previous_rows[-row_count:]:

@@ -1,15 +1,16 @@
 """Divides auto-captions into sentences.
 
-Auto-captions have no punctuation and wrap wherever the row is full, but they time every word. The
-English file shows when each sentence starts.
+Auto-captions have no punctuation and wrap wherever the row is full, but in WebVTT they time every
+word. The English file shows when each sentence starts.
 """
 
 import re
 from bisect import bisect_left
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import groupby, pairwise
 
+from authoring.subtitles.alignment import find_best_index, get_overlap_ms
 from authoring.subtitles.cues import Cue, count_non_space_characters
 from dictionary.annotation import tokenise_line
 from dictionary.lexicon import Lexicon
@@ -25,10 +26,10 @@ MAX_LINE_DURATION_MS = 10_000
 
 
 @dataclass(frozen=True)
-class TimedWord:
+class TimedText:
     start_ms: int
     end_ms: int
-    # Includes the space after the word, or a line break if it ends its cue.
+    # Includes the space after the text, or a line break if it ends its cue.
     text: str
 
 
@@ -47,8 +48,6 @@ def divide_into_sentences(
     thai_cues: list[Cue], word_times: dict[int, int], english_cues: list[Cue], lexicon: Lexicon
 ) -> list[Cue]:
     """`word_times` is the result of collect_word_times for the text of `thai_cues`."""
-    if not word_times or not english_cues:
-        return thai_cues
     words = list(split_timed_words(thai_cues, word_times, lexicon))
     start_times = [word.start_ms for word in words]
     line_starts = {index + 1 for index, word in enumerate(words) if word.text.endswith("\n")}
@@ -61,12 +60,34 @@ def divide_into_sentences(
             line_starts.difference_update(range(start_index, end_index))
         line_starts.add(start_index)
     boundaries = sorted({0, *line_starts})
-    return [join_words(words[start:end]) for start, end in pairwise(boundaries)]
+    return [join_texts(words[start:end]) for start, end in pairwise(boundaries)]
+
+
+def merge_untranslated_cues(thai_cues: list[Cue], english_cues: list[Cue]) -> list[Cue]:
+    """Merges each cue that would get no English into the adjacent cue that gets its English."""
+    paired_indexes = [find_best_index(thai_cues, cue) for cue in english_cues]
+    translated_indexes = set(paired_indexes)
+
+    def find_target_index(index: int) -> int:
+        english_index = find_best_index(english_cues, thai_cues[index])
+        english_cue = english_cues[english_index]
+        should_merge = (
+            index not in translated_indexes
+            and get_overlap_ms(thai_cues[index], english_cue) > 0
+            and english_cue.duration_ms <= MAX_LINE_DURATION_MS
+        )
+        return paired_indexes[english_index] if should_merge else index
+
+    rows = [TimedText(cue.start_ms, cue.end_ms, f"{cue.text}\n") for cue in thai_cues]
+    return [
+        join_texts([rows[index] for index in indexes])
+        for _, indexes in groupby(range(len(rows)), find_target_index)
+    ]
 
 
 def split_timed_words(
     cues: list[Cue], word_times: dict[int, int], lexicon: Lexicon
-) -> Iterator[TimedWord]:
+) -> Iterator[TimedText]:
     """Splits only between dictionary words, since the captions also time single syllables."""
     track_offset = 0
     for cue in cues:
@@ -79,9 +100,9 @@ def split_timed_words(
             track_offset += count_non_space_characters(token["text"])
             starts_word = token_start > 0 and token["text"] != REPETITION_MARK
             if starts_word and start_ms < token_start_ms < cue.end_ms:
-                yield TimedWord(start_ms, token_start_ms, text[word_start:token_start])
+                yield TimedText(start_ms, token_start_ms, text[word_start:token_start])
                 word_start, start_ms = token_start, token_start_ms
-        yield TimedWord(start_ms, cue.end_ms, f"{text[word_start:]}\n")
+        yield TimedText(start_ms, cue.end_ms, f"{text[word_start:]}\n")
 
 
 def find_sentence_spans(english_cues: list[Cue]) -> Iterator[tuple[int, int]]:
@@ -99,6 +120,6 @@ def find_nearest_index(start_times: list[int], time_ms: int) -> int:
     return min(indexes, key=lambda index: abs(start_times[index] - time_ms))
 
 
-def join_words(words: list[TimedWord]) -> Cue:
-    text = THAI_LINE_BREAK_PATTERN.sub("", "".join(word.text for word in words))
-    return Cue(words[0].start_ms, words[-1].end_ms, (" ".join(text.split()),))
+def join_texts(parts: list[TimedText]) -> Cue:
+    text = THAI_LINE_BREAK_PATTERN.sub("", "".join(part.text for part in parts))
+    return Cue(parts[0].start_ms, parts[-1].end_ms, (" ".join(text.split()),))

@@ -11,7 +11,7 @@ SOUND_NAMES = (
 )
 # Beside speech, other bracketed text is a translator's note or is spoken, so it stays.
 SOUND_LABEL_PATTERN = re.compile(rf"[\[(] ?(?:{SOUND_NAMES}) ?[\])]\.?", re.IGNORECASE)
-SOUND_ROW_PATTERN = re.compile(r"[-–> ]*(?:(?:\[[^\[\]]*\]|[♪♫🎵🎶])[ .]*)+")
+SOUND_ROW_PATTERN = re.compile(r"[-–> ]*(?:(?:\[[^\[\]]*\]|\(เสียง[^()]*\)|[♪♫🎵🎶])[ .]*)+")
 # Auto-captions mark a change of speaker with ">>".
 SPEAKER_MARK_PATTERN = re.compile(r"^>>+")
 
@@ -21,7 +21,9 @@ def remove_sound_descriptions(cues: list[Cue]) -> tuple[list[Cue], list[Cue]]:
     speech_cues, sound_cues = [], []
     for cue in cues:
         speech_rows, descriptions = [], []
-        for row in cue.rows:
+        # A long description wraps over several rows.
+        rows = (cue.text,) if SOUND_ROW_PATTERN.fullmatch(cue.text) else cue.rows
+        for row in rows:
             speech, row_descriptions = split_row(row)
             descriptions += row_descriptions
             if speech:

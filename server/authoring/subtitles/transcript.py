@@ -9,8 +9,12 @@ from authoring.subtitles.errors import SubtitleError
 from authoring.subtitles.languages import is_english_track, is_thai_track, split_languages
 from authoring.subtitles.limits import LINE_LIMIT_CAUSE, MAX_LINE_COUNT, validate_cue
 from authoring.subtitles.reading import ENGLISH_ENCODINGS, THAI_ENCODINGS, SubtitleFile, read_cues
-from authoring.subtitles.rolling import remove_rolling_duplicates
-from authoring.subtitles.sentences import collect_word_times, divide_into_sentences
+from authoring.subtitles.rolling import is_auto_caption_track, remove_rolling_duplicates
+from authoring.subtitles.sentences import (
+    collect_word_times,
+    divide_into_sentences,
+    merge_untranslated_cues,
+)
 from authoring.subtitles.sounds import remove_sound_descriptions
 from authoring.subtitles.timing import merge_simultaneous_cues, repair_end_times
 from authoring.subtitles.word_cuts import rejoin_cut_words
@@ -38,6 +42,7 @@ class SubtitleTranscript:
 class Track:
     cues: list[Cue]
     end_ms: int
+    is_auto_captioned: bool
     warnings: list[str]
 
 
@@ -50,9 +55,7 @@ def read_transcript(
         english_track = read_english_file(english_file, replaced_cues=english_track.cues)
 
     english_cues = repair_end_times(english_track.cues)
-    thai_cues = rejoin_cut_words(repair_end_times(thai_track.cues), lexicon)
-    word_times = collect_word_times(thai_track.cues)
-    thai_cues = divide_into_sentences(thai_cues, word_times, english_cues, lexicon)
+    thai_cues = divide_into_lines(thai_track, english_cues, lexicon)
     alignment = align_translations(thai_cues, english_cues)
     lines = [
         SubtitleLine(cue.start_ms, cue.end_ms, cue.text, english)
@@ -76,6 +79,15 @@ def read_transcript(
     )
 
 
+def divide_into_lines(track: Track, english_cues: list[Cue], lexicon: Lexicon) -> list[Cue]:
+    cues = rejoin_cut_words(repair_end_times(track.cues), lexicon)
+    if not english_cues:
+        return cues
+    if word_times := collect_word_times(track.cues):
+        return divide_into_sentences(cues, word_times, english_cues, lexicon)
+    return merge_untranslated_cues(cues, english_cues) if track.is_auto_captioned else cues
+
+
 def read_thai_file(file: SubtitleFile) -> tuple[Track, Track]:
     """Returns the Thai track and the English one, which is empty unless `file` is bilingual."""
     track = read_track(file, THAI_ENCODINGS)
@@ -93,7 +105,8 @@ def read_english_file(file: SubtitleFile, replaced_cues: list[Cue]) -> Track:
     if not is_english_track(cues):
         raise SubtitleError(file.name, "is given as the English file, but its text is not English.")
     summary = f"{file.name}: replaces the English in the Thai file"
-    return Track(cues, track.end_ms, track.warnings + build_warnings({summary: replaced_cues}))
+    warnings = track.warnings + build_warnings({summary: replaced_cues})
+    return replace(track, cues=cues, warnings=warnings)
 
 
 def read_track(file: SubtitleFile, encodings: list[str]) -> Track:
@@ -108,4 +121,4 @@ def read_track(file: SubtitleFile, encodings: list[str]) -> Track:
     for cue in merged_cues:
         validate_cue(file.name, cue.start_ms, cue.end_ms, cue.text)
     warnings = build_warnings({f"{file.name}: left out sound descriptions": sound_cues})
-    return Track(merged_cues, cues[-1].end_ms, warnings)
+    return Track(merged_cues, cues[-1].end_ms, is_auto_caption_track(cues), warnings)

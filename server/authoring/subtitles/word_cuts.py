@@ -7,6 +7,7 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from authoring.subtitles.cues import Cue, count_non_space_characters
+from dictionary.compounds import join_curated_compounds
 from dictionary.lexicon import Lexicon
 from dictionary.segmentation import segment_words
 
@@ -15,13 +16,10 @@ THAI_RUN_PATTERN = re.compile(r"[ก-ฮะ-ฺเ-ๅ็-๎]+")
 TRAILING_MARK_PATTERN = re.compile(r"(?:ๆ|ฯ(?!ลฯ))+|(?<=\d)น\.")
 # Auto-captions clear the screen after a timeout, also in the middle of a slowly spoken word.
 MAX_WORD_GAP_MS = 5000
-# With cuts at this share of its row ends, a file was wrapped by a program, not by a person.
-MIN_AUTOMATIC_CUT_SHARE = 0.1
-# The last word of a sentence and the first of the next can spell a compound by chance, mostly
-# with a pronoun: ครับ / ผม. Such compounds have a low get_cohesion.
-MIN_COHESION = 8
-MIN_PRONOUN_COHESION = 5
-SUBJECT_PRONOUNS = {"ผม", "ฉัน", "เรา", "คุณ", "เขา", "เธอ", "มัน"}
+# The last word of a sentence and the first of the next can spell a compound by chance: ครับ / ผม.
+# Such a compound ends with one of these words and has a low get_cohesion.
+CLAUSE_INITIAL_WORDS = {"ผม", "ฉัน", "เรา", "คุณ", "เขา", "เธอ", "มัน", "แต่", "ที่"}
+MIN_COHESION = 5
 
 
 @dataclass(frozen=True)
@@ -35,12 +33,10 @@ def rejoin_cut_words(cues: list[Cue], lexicon: Lexicon) -> list[Cue]:
     """Moves the rest of each cut word, and the time it takes, to the row where the word starts."""
     text, offsets_by_cue = concatenate_rows(cues)
     row_ends = {offset for offsets in offsets_by_cue for offset in offsets[1:]}
-    cuts = list(find_word_cuts(text, row_ends, lexicon))
-    is_automatic = len(cuts) >= MIN_AUTOMATIC_CUT_SHARE * len(row_ends)
     word_ends = {
         cut.offset: cut.offset + len(cut.suffix)
-        for cut in cuts
-        if is_probable_cut(cut, lexicon, is_automatic=is_automatic)
+        for cut in find_word_cuts(text, row_ends, lexicon)
+        if cut.suffix not in CLAUSE_INITIAL_WORDS or get_cohesion(cut, lexicon) >= MIN_COHESION
     }
 
     joined_cues: list[Cue] = []
@@ -78,17 +74,11 @@ def find_word_cuts(text: str, row_ends: set[int], lexicon: Lexicon) -> Iterator[
         if row_ends.isdisjoint(range(match.start() + 1, match.end())):
             continue
         word_start = match.start()
-        for word in segment_words(match[0], lexicon):
+        for word in join_curated_compounds(segment_words(match[0], lexicon), lexicon):
             for length in range(1, len(word)):
                 if word_start + length in row_ends and word in lexicon.word_costs:
                     yield WordCut(word_start + length, word[:length], word[length:])
             word_start += len(word)
-
-
-def is_probable_cut(cut: WordCut, lexicon: Lexicon, *, is_automatic: bool) -> bool:
-    if not is_automatic:
-        return get_cohesion(cut, lexicon) >= MIN_COHESION
-    return cut.suffix not in SUBJECT_PRONOUNS or get_cohesion(cut, lexicon) >= MIN_PRONOUN_COHESION
 
 
 def get_cohesion(cut: WordCut, lexicon: Lexicon) -> float:

@@ -64,6 +64,10 @@ def test_latin_cue_shown_alone_in_a_bilingual_file_is_speech():
     assert read_pairs(build_srt("ชา\nTea.", "A B C")) == [("ชา", "Tea."), ("A B C", "")]
 
 
+def test_number_in_both_rows_of_a_bilingual_cue_is_said_once():
+    assert read_pairs(build_srt("ชา\nTea.", "711\n711")) == [("ชา", "Tea."), ("711", "711")]
+
+
 def test_thai_row_of_a_bilingual_cue_may_be_mostly_latin():
     pairs = read_pairs(build_srt("ชอบ Minecraft Dungeons\nI like that game."))
 
@@ -77,7 +81,7 @@ def test_english_row_of_a_bilingual_cue_may_quote_thai():
 
 
 def test_latin_row_in_a_thai_file_is_speech():
-    pairs = read_pairs(build_srt("ชอบ\nMinecraft", "ชา", "กาแฟ"))
+    pairs = read_pairs(build_srt("ชอบ\nMinecraft", "ชา"))
 
     assert pairs[0] == ("ชอบ Minecraft", "")
 

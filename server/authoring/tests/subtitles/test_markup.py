@@ -38,12 +38,16 @@ def test_escaped_tag_stays_text(header):
 
 
 @each_header
-@pytest.mark.parametrize("text", ["ชอบ <3 กาแฟ", "สวัสดี <your name> ครับ", "ชา {เย็น}", "ชา R&B"])
+@pytest.mark.parametrize(
+    "text", ["ชอบ <3 กาแฟ", "สวัสดี <your name> ครับ", "ชา {เย็น}", "ชา R&B", "a<b และ c>d"]
+)
 def test_brackets_and_ampersands_that_are_not_markup_stay_text(header, text):
     assert read_thai(header + text) == [text]
 
 
-@pytest.mark.parametrize("description", ["[เพลง]", "[ประตูปิด]", "(หัวเราะ)", "♪ ♪", "- [Music]"])
+@pytest.mark.parametrize(
+    "description", ["[เพลง]", "[ประตูปิด]", "[ประตู\nปิด]", "(หัวเราะ)", "(เสียงฝน)", "♪ ♪", "- [Music]"]
+)
 def test_sound_description_gives_no_line(description):
     assert read_thai(build_srt(description, "กาแฟ")) == ["กาแฟ"]
 

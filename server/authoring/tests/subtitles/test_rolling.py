@@ -52,3 +52,31 @@ def test_row_echoed_once_in_an_ordinary_file_stays_twice():
     text = build_srt("สวัสดี\nกาแฟ", "กาแฟ\nครับ", "ชา")
 
     assert read_thai(text) == ["สวัสดี กาแฟ", "กาแฟ ครับ", "ชา"]
+
+
+def test_sbv_with_blank_top_and_bottom_rows_gives_each_line_once():
+    text = (
+        "0:00:00.000,0:00:01.990\n \nชา\n\n"
+        "0:00:01.990,0:00:02.000\nชา\n \n\n"
+        "0:00:02.000,0:00:04.000\nชา\nกาแฟ\n"
+    )
+
+    assert read_thai(text) == ["ชา", "กาแฟ"]
+
+
+def test_roll_up_with_short_gaps_gives_each_line_once():
+    assert read_thai(build_timed_srt((0, 1800, "ชา"), (2000, 3800, "ชา\nกาแฟ"))) == ["ชา", "กาแฟ"]
+
+
+def test_row_that_scrolls_after_a_pause_gives_one_line():
+    text = AUTO_CAPTIONS + "\n00:00:09.000 --> 00:00:10.000\nชอบกาแฟ\nชา\n"
+
+    assert read_thai(text) == ["สวัสดีครับ", "ชอบกาแฟ", "ชา"]
+
+
+def test_last_row_left_on_screen_gives_one_line():
+    assert read_thai(build_srt("ชา", "ชา\nไป", "ไป\nกาแฟ", "กาแฟ")) == ["ชา", "ไป", "กาแฟ"]
+
+
+def test_bottom_row_said_again_in_an_ordinary_file_stays_twice():
+    assert read_thai(build_srt("ชอบ\nกาแฟ", "กาแฟ")) == ["ชอบ กาแฟ", "กาแฟ"]

@@ -7,6 +7,7 @@ AUTO_CAPTIONS = (
     "00:03.000 --> 00:08.000\nกา<00:03.500>แฟ<00:05.000>เย็น\n"
 )
 CAPTION_ROWS = ["สวัสดีครับชอบ", "กาแฟเย็น"]
+OVERLAPPING_CAPTIONS = build_timed_srt((0, 4000, "ชอบ"), (2000, 6000, "กาแฟ"), (4000, 6000, "ชา"))
 
 
 def test_auto_captions_are_divided_where_english_sentences_start():
@@ -44,3 +45,18 @@ def test_sentence_over_ten_seconds_retains_its_cue_boundaries():
     english = build_timed_srt((0, 10_001, "Hello I like iced coffee."))
 
     assert read_thai(AUTO_CAPTIONS, english) == CAPTION_ROWS
+
+
+def test_rows_without_word_times_merge_under_one_english_cue():
+    english = build_timed_srt((0, 4000, "I like coffee."), (4000, 6000, "Tea."))
+
+    assert read_pairs(OVERLAPPING_CAPTIONS, english) == [
+        ("ชอบกาแฟ", "I like coffee."),
+        ("ชา", "Tea."),
+    ]
+
+
+def test_row_outside_every_english_cue_is_not_merged():
+    english = build_timed_srt((4000, 6000, "Tea."))
+
+    assert read_thai(OVERLAPPING_CAPTIONS, english) == ["ชอบ", "กาแฟ", "ชา"]
