@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
+import { BrowseLessonsButton } from './BrowseLessonsButton';
 import { EmptyState } from '@/components/EmptyState';
 import { formatCount } from '@/components/formatCount';
 import { Screen } from '@/components/Screen';
@@ -13,7 +12,6 @@ import { selectWordCount } from '@/vocab/selectors';
 import { VocabGate } from '@/vocab/VocabGate';
 
 export function VocabScreen(): ReactNode {
-  const navigation = useNavigation();
   const wordCount = useAppSelector(selectWordCount);
   const hasWords = wordCount > 0;
   return (
@@ -27,10 +25,7 @@ export function VocabScreen(): ReactNode {
             icon="bookmark-outline"
             message="No saved words yet. Tap a word in a lesson to save it."
           >
-            <Button
-              label="Browse lessons"
-              onPress={() => navigation.navigate('Tabs', { screen: 'Lessons' })}
-            />
+            <BrowseLessonsButton />
           </EmptyState>
         )}
       </VocabGate>

@@ -1,4 +1,4 @@
-// About 0.6 MB of typical words. That fits one 2 MB CursorWindow and one SQLite statement (999
+// Under 1 MB of typical words. That fits one 2 MB CursorWindow and one SQLite statement (999
 // variables) on Android, and is parsed without a noticeable pause.
 const BATCH_SIZE = 200;
 

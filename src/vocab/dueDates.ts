@@ -1,6 +1,6 @@
+import { addHours } from 'date-fns/addHours';
 import { daysInYear, monthsInYear } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInHours } from 'date-fns/differenceInHours';
 import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -28,7 +28,7 @@ function describeDueDate(dueAt: string, now: Date): { label: string; phrase: str
   const dayCount = differenceInCalendarDays(dueAt, now);
   const time = formatTimeOfDay(dueAt);
   if (dayCount === 0) return { label: `Today ${time}`, phrase: `today at ${time}` };
-  if (differenceInHours(dueAt, now) < TIME_OF_DAY_LIMIT_HOURS) {
+  if (!isAfter(dueAt, addHours(now, TIME_OF_DAY_LIMIT_HOURS))) {
     return { label: `Tomorrow ${time}`, phrase: `tomorrow at ${time}` };
   }
   if (dayCount === 1) return { label: 'Tomorrow', phrase: 'tomorrow' };

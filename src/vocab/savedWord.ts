@@ -17,7 +17,7 @@ export const GRADE_COLORS: Record<Grade, ColorName> = {
   good: 'rising',
   easy: 'high',
 };
-/** When a word with an interval of 0 days is due after Again. */
+/** Again sets the interval to 0 days and makes the word due after this delay. */
 export const AGAIN_DELAY_MINUTES = 10;
 export const EASE_RANGE = { min: 1.3, max: 3 };
 export const MAX_INTERVAL_DAYS = 36_500;

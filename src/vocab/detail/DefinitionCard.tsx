@@ -8,6 +8,7 @@ import { Divider } from '@/components/Divider';
 import { SectionLabel } from '@/components/SectionLabel';
 import { ThaiText } from '@/components/ThaiText';
 import { SpeakButton } from '@/pronunciation/SpeakButton';
+import { getSpokenSpelling } from '@/pronunciation/spokenSpelling';
 import { ToneTiles } from '@/pronunciation/ToneTiles';
 import { spacing } from '@/theme';
 
@@ -21,7 +22,7 @@ export function DefinitionCard({ word, scale }: { word: SavedWord; scale: number
         <ThaiText variant="thaiWord" scale={scale} selectable style={styles.thai}>
           {word.thai}
         </ThaiText>
-        <SpeakButton thai={word.thai} />
+        <SpeakButton thai={getSpokenSpelling(word)} />
       </View>
       <ToneTiles romanisation={word.romanisation} scale={scale} />
       <View style={styles.meanings}>

@@ -1,17 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { DeleteDataDialog } from './DeleteDataDialog';
 import { exportVocab } from './exportVocab';
 import { importVocab } from './importVocab';
 import type { IconName } from '@/components/Icon';
-import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { SectionLabel } from '@/components/SectionLabel';
+import { ListSection } from '@/components/ListSection';
 import { useShowToast } from '@/components/Toast';
 import type { AppThunk } from '@/store/createAppStore';
 import { useAppDispatch } from '@/store/hooks';
-import { spacing, useColors } from '@/theme';
+import { useColors } from '@/theme';
 
 interface Transfer {
   label: string;
@@ -43,9 +42,8 @@ export function DataSection(): ReactNode {
   }
 
   return (
-    <View style={styles.section}>
-      <SectionLabel role="heading">Your data</SectionLabel>
-      <ListCard>
+    <>
+      <ListSection title="Your data">
         {TRANSFERS.map((transfer) => (
           <ListRow
             key={transfer.label}
@@ -64,12 +62,8 @@ export function DataSection(): ReactNode {
           disabled={isBusy}
           onPress={() => setIsDeleteDialogOpen(true)}
         />
-      </ListCard>
+      </ListSection>
       {isDeleteDialogOpen && <DeleteDataDialog onClose={() => setIsDeleteDialogOpen(false)} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-});
