@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 
 from django.db import transaction
 
+from authoring.lines import store_annotations
 from catalog.models import TranscriptLine
 from catalog.selectors import get_lines_using_lemma
 from catalog.services import record_lesson_changes
@@ -26,13 +27,17 @@ def apply_lemma_changes(*, previous_meanings: Mapping[str, Sequence[str]]) -> li
     lines = dict.fromkeys(
         line
         for lemma_id in meanings
-        for line in get_lines_using_lemma(lemma_id).select_related("lesson")
+        for line in get_lines_using_lemma(lemma_id).select_related("lesson").select_for_update()
     )
     warnings = []
+    changed_lines = []
     for line in lines:
+        stored_values = ([token.copy() for token in line.tokens], line.romanisation)
         warnings += _remap_meaning_indexes(line, previous_meanings, meanings)
         line.romanisation = romanise_tokens(line.tokens, lexicon)
-    TranscriptLine.objects.bulk_update(lines, ["tokens", "romanisation"], batch_size=500)
+        if (line.tokens, line.romanisation) != stored_values:
+            changed_lines.append(line)
+    store_annotations(changed_lines)
     record_lesson_changes(lesson_ids={line.lesson_id for line in lines})
     return warnings
 

@@ -57,7 +57,8 @@ def count_lesson_problems(lessons: Iterable[Lesson]) -> dict[UUID, Counter[Probl
         for lesson_id, version in versions.items()
         if lesson_id not in entries or entries[lesson_id][0] != version
     }
-    for line in TranscriptLine.objects.filter(lesson_id__in=new_counts).order_by().iterator():
+    lines = TranscriptLine.objects.filter(lesson_id__in=new_counts).order_by()
+    for line in lines.only("lesson_id", "tokens", "english").iterator():
         new_counts[line.lesson_id].update(find_line_problems(line, homograph_spellings))
     for lesson_id, counts in new_counts.items():
         entries[lesson_id] = (versions[lesson_id], counts)

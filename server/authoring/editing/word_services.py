@@ -12,6 +12,7 @@ from authoring.editing.readings import (
     build_same_reading_filter,
     find_occurrences,
 )
+from authoring.lines import store_annotations
 from catalog.models import TranscriptLine
 from dictionary.annotation import romanise_tokens
 from dictionary.lexicon import load_lexicon
@@ -62,5 +63,5 @@ def update_occurrences(
             line.tokens = apply_reading(line.tokens, spans, reading)
             line.romanisation = romanise_tokens(line.tokens, lexicon)
             changed_lines.append(line)
-    TranscriptLine.objects.bulk_update(changed_lines, ["tokens", "romanisation"], batch_size=500)
+    store_annotations(changed_lines)
     return changed_lines
