@@ -34,7 +34,7 @@ for (const deviceName of ['small', 'phoneLandscape', 'splitScreen'] as const) {
     await clickButton(page, 'Tap to reveal');
 
     await expect(page.getByText('coffee', { exact: true })).toBeInViewport({ ratio: 1 });
-    await expect(page.getByLabel('Easy, 1 day')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByLabel('Easy, 1.3 days')).toBeInViewport({ ratio: 1 });
   });
 }
 

@@ -16,7 +16,8 @@ export function DoubleTapGuard({ style, ...viewProps }: ViewProps): ReactNode {
     return () => clearTimeout(timeout);
   }, []);
 
-  return <View {...viewProps} style={[style, isBlocking && styles.blocking]} />;
+  // Without collapsable, the end of the timeout could flatten the View and reparent its children.
+  return <View {...viewProps} collapsable={false} style={[style, isBlocking && styles.blocking]} />;
 }
 
 const styles = StyleSheet.create({ blocking: { pointerEvents: 'box-only' } });

@@ -10,7 +10,7 @@ const AVERAGE_LETTER_WIDTH_EM = 0.62;
 
 /** The Thai word on a card. A long word shrinks toward the transcript's size to fit on one line. */
 export function Headword({ thai, scale }: { thai: string; scale: number }): ReactNode {
-  const variant = useIsShortWindow() ? 'thaiWord' : 'thaiCard';
+  const variant = useIsShortWindow('wordCard') ? 'thaiWord' : 'thaiCard';
   const [width, setWidth] = useState(useWindowDimensions().width);
   const letterCount = thai.replace(COMBINING_MARK_PATTERN, '').length;
   const maxFontSize = Math.max(

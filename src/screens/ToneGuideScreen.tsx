@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { Tone } from '@/api/types';
 import { AppText } from '@/components/AppText';
+import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { TwoColumnScrollView } from '@/components/TwoColumnScrollView';
 import type { RootScreenProps } from '@/navigation/routes';
 import { CONSONANTS, TONE_GUIDE, VOWELS } from '@/pronunciation/guide/guideContent';
 import { MinimalSetsCard } from '@/pronunciation/guide/MinimalSetsCard';
@@ -30,8 +30,8 @@ export function ToneGuideScreen({ navigation, route }: RootScreenProps<'ToneGuid
   return (
     <Screen>
       <StackHeader title="Tone guide" />
-      <TwoColumnScrollView>
-        <>
+      <ColumnsScrollView>
+        <Column>
           {hasThaiVoice === false && <NoVoiceNotice />}
           <AppText color="textSecondary">
             Every Thai syllable has one of five tones. Change the tone and you say another word.
@@ -39,8 +39,8 @@ export function ToneGuideScreen({ navigation, route }: RootScreenProps<'ToneGuid
           <ToneButtons selectedTone={selectedTone} onPress={selectTone} />
           <ToneCard tone={selectedTone} />
           <MinimalSetsCard />
-        </>
-        <>
+        </Column>
+        <Column>
           <SoundKeyCard
             title="Reading the vowels"
             introduction="Say a, e, i, o and u as in Spanish or Italian. These are new:"
@@ -51,8 +51,8 @@ export function ToneGuideScreen({ navigation, route }: RootScreenProps<'ToneGuid
             introduction="Say p, t and k with a puff of air, and bp, dt and g without one."
             sounds={CONSONANTS}
           />
-        </>
-      </TwoColumnScrollView>
+        </Column>
+      </ColumnsScrollView>
     </Screen>
   );
 }

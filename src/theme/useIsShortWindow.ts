@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const SHORT_WINDOW_HEIGHT = 640;
+const MIN_WINDOW_HEIGHTS = { playbackControls: 480, wordCard: 640 };
 
-/** True on a small phone, on a phone in landscape and in split screen. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+/** Whether the window is too short for `content` at full size, as in landscape or split screen. */
+export function useIsShortWindow(content: keyof typeof MIN_WINDOW_HEIGHTS): boolean {
+  return useWindowDimensions().height < MIN_WINDOW_HEIGHTS[content];
 }

@@ -20,7 +20,8 @@ test.each([
 
 test.each([
   [0, '10 min'],
-  [1.3, '1 day'],
+  [1, '1 day'],
+  [1.32, '1.3 days'],
   [48.75, '49 days'],
   [150, '5 months'],
   [730, '2 years'],

@@ -10,6 +10,7 @@ import { formatCount } from '@/components/formatCount';
 
 const TIME_OF_DAY_LIMIT_HOURS = 24;
 const RELATIVE_DATE_LIMIT_DAYS = 14;
+const FRACTIONAL_INTERVAL_LIMIT_DAYS = 10;
 const INTERVAL_LIMIT_DAYS = 60;
 const INTERVAL_LIMIT_MONTHS = 24;
 
@@ -49,9 +50,12 @@ export function formatDuePhrase(dueAt: string, now: Date): string {
   return describeDueDate(dueAt, now).phrase;
 }
 
-/** "10 min", "3 days", "5 months", "2 years". */
+/** "10 min", "1.3 days", "12 days", "5 months", "2 years". */
 export function formatInterval(intervalDays: number): string {
   if (intervalDays === 0) return `${AGAIN_DELAY_MINUTES} min`;
+  if (intervalDays < FRACTIONAL_INTERVAL_LIMIT_DAYS) {
+    return formatCount(Number(intervalDays.toFixed(1)), 'day');
+  }
   if (intervalDays < INTERVAL_LIMIT_DAYS) return formatCount(Math.round(intervalDays), 'day');
   const intervalYears = intervalDays / daysInYear;
   const monthCount = Math.round(intervalYears * monthsInYear);

@@ -3,8 +3,14 @@ import { ScrollView, View } from 'react-native';
 
 import { CompactButton, LargeButton, PlayButton } from './ControlButtons';
 import { type Control, type ControlName, useControls } from './useControls';
-import { useIsShortWindow } from './useIsShortWindow';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '@/theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_TARGET,
+  radii,
+  shadows,
+  spacing,
+  useIsShortWindow,
+} from '@/theme';
 
 export const DOCK_WIDTH = 68;
 const DOCK_HEIGHT = 400;
@@ -43,7 +49,7 @@ export function PlaybackControls({ variant, onMore }: PlaybackControlsProps): Re
 
 function ControlRow({ controls }: VariantProps): ReactNode {
   const styles = useStyles();
-  const isShort = useIsShortWindow();
+  const isShort = useIsShortWindow('playbackControls');
   const playStyle = [styles.rowPlayButton, isShort && styles.shortPlayButton];
   return (
     <View style={[styles.row, isShort && styles.shortRow]}>

@@ -4,11 +4,10 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { PlaybackSnapshot } from '../playback/snapshot';
 import { usePlaybackSelector } from '../PlaybackContext';
 import { TurnCountdown } from './TurnCountdown';
-import { useIsShortWindow } from './useIsShortWindow';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { useSetting } from '@/settings/useSetting';
-import { createThemedStyles, radii, spacing, useIsWideWindow } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsWideWindow, useIsShortWindow } from '@/theme';
 
 const SIZES = {
   compact: { minHeight: 30, iconSize: 16, countdownSize: 26, titleScale: 0.8, detailScale: 0.8 },
@@ -42,7 +41,7 @@ interface PlaybackStatusProps {
 export function PlaybackStatus({ size, style }: PlaybackStatusProps): ReactNode {
   const styles = useStyles();
   const isWideWindow = useIsWideWindow();
-  const defaultSize = useIsShortWindow() ? 'compact' : 'regular';
+  const defaultSize = useIsShortWindow('playbackControls') ? 'compact' : 'regular';
   const isShadowingOn = useSetting('practiceMode') === 'shadowing';
   const repeatCount = useSetting('shadowingRepeatCount');
   const status = usePlaybackSelector((playback) => getStatus(playback, isShadowingOn));

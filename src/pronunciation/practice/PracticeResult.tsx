@@ -8,12 +8,12 @@ import { type Answer, type Confusion, findConfusions, isCorrect } from './practi
 import { PractisedWordList } from './PractisedWordList';
 import { ToneScoresCard } from './ToneScoresCard';
 import { AppText } from '@/components/AppText';
+import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
 import { formatCount } from '@/components/formatCount';
 import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { PressableSurface } from '@/components/PressableSurface';
 import { ResultCard } from '@/components/ResultCard';
-import { TwoColumnScrollView } from '@/components/TwoColumnScrollView';
 import { spacing } from '@/theme';
 
 function ConfusionRow({ tones: [firstTone, secondTone], count }: Confusion): ReactNode {
@@ -44,8 +44,8 @@ export function PracticeResult({ answers }: { answers: Answer[] }): ReactNode {
   const confusions = findConfusions(answers);
   const hasMistakes = confusions.length > 0;
   return (
-    <TwoColumnScrollView>
-      <>
+    <ColumnsScrollView>
+      <Column>
         <ResultCard
           icon={hasMistakes ? 'pulse' : 'checkmark-done'}
           title={`${answers.filter(isCorrect).length} of ${answers.length} correct`}
@@ -61,12 +61,12 @@ export function PracticeResult({ answers }: { answers: Answer[] }): ReactNode {
             ))}
           </ListCard>
         )}
-      </>
-      <>
+      </Column>
+      <Column>
         <ToneScoresCard answers={answers} />
         <PractisedWordList answers={answers} />
-      </>
-    </TwoColumnScrollView>
+      </Column>
+    </ColumnsScrollView>
   );
 }
 

@@ -29,7 +29,7 @@ function describeStep(answer: Answer): string {
 
 export function QuestionCard({ answer, onClearFrom }: QuestionCardProps): ReactNode {
   const textScale = useSetting('textScale');
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useIsShortWindow('wordCard');
   const isWideWindow = useIsWideWindow();
   const hasThaiVoice = useHasThaiVoice();
   const { speakThai } = useSpeakThai();

@@ -13,7 +13,7 @@ import type { SavedWord } from '@/vocab/savedWord';
 const MOVE_TRANSITION = LinearTransition.duration(durationsMs.transition);
 
 export function CardFront({ word, scale }: { word: SavedWord; scale: number }): ReactNode {
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useIsShortWindow('wordCard');
   return (
     <Animated.View layout={MOVE_TRANSITION}>
       <Headword thai={word.thai} scale={scale} />

@@ -6,10 +6,10 @@ import { findDueWords } from '../dueWords';
 import type { GradedCard } from '../grading';
 import { describeNextReview } from '../messages';
 import { AppText } from '@/components/AppText';
+import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
 import { formatCount } from '@/components/formatCount';
 import { ListCard } from '@/components/ListCard';
 import { ResultCard } from '@/components/ResultCard';
-import { TwoColumnScrollView } from '@/components/TwoColumnScrollView';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme';
 import { formatInterval } from '@/vocab/dueDates';
@@ -45,8 +45,8 @@ export function SessionSummary({ gradedCards }: { gradedCards: GradedCard[] }): 
   }));
 
   return (
-    <TwoColumnScrollView>
-      <>
+    <ColumnsScrollView>
+      <Column>
         <ResultCard
           icon="checkmark-done"
           title={`${formatCount(gradedCards.length, 'card')} done`}
@@ -57,13 +57,15 @@ export function SessionSummary({ gradedCards }: { gradedCards: GradedCard[] }): 
           }
         />
         <CountTiles tiles={gradeTiles} />
-      </>
-      <ListCard>
-        {gradedCards.map((card) => (
-          <GradedCardRow key={card.log.id} {...card} />
-        ))}
-      </ListCard>
-    </TwoColumnScrollView>
+      </Column>
+      <Column>
+        <ListCard>
+          {gradedCards.map((card) => (
+            <GradedCardRow key={card.log.id} {...card} />
+          ))}
+        </ListCard>
+      </Column>
+    </ColumnsScrollView>
   );
 }
 
