@@ -17,9 +17,9 @@ function describeFailure({ reason, damagedCount, snapshot }: LoadFailure, now: D
     damaged: `${formatCount(damagedCount, 'saved word')} couldn't be read.`,
     missing: 'Your saved words are missing.',
   }[reason];
-  if (!snapshot) return `${problem} Nothing has been changed.`;
+  if (!snapshot) return `${problem}\nNothing has been changed.`;
   const date = formatShortDate(snapshot.exportedAt, now);
-  return `${problem} This device has a backup of ${formatCount(snapshot.wordCount, 'word')} from ${date}.`;
+  return `${problem}\nThis device has a backup of ${formatCount(snapshot.wordCount, 'word')} from ${date}.`;
 }
 
 export function VocabRecovery({ failure }: { failure: LoadFailure }): ReactNode {

@@ -29,7 +29,7 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }): ReactNod
   return (
     <Dialog
       title="Delete all local data?"
-      message="Your words, notes, review history, lesson progress, settings and backups will be deleted from this device for good. This does not cancel your subscription."
+      message="Your words, notes, review history, lesson progress, settings and backups will be deleted for good, and you will be signed out. This does not cancel your subscription."
       onDismiss={onClose}
     >
       <TextField
