@@ -34,17 +34,19 @@ export function PaywallLayout({ plans, checkout, videoLink }: PaywallLayoutProps
   const windowHeight = useWindowDimensions().height;
 
   if (isWideWindow) {
+    const hasSample = windowHeight >= MIN_WINDOW_HEIGHT_FOR_SAMPLE;
     return (
       <ScreenScrollView contentContainerStyle={styles.panes}>
         <View style={styles.pane}>
           <Headline variant="screenTitle" />
-          {windowHeight >= MIN_WINDOW_HEIGHT_FOR_SAMPLE && <TranscriptSample />}
+          {hasSample && <TranscriptSample />}
           <Benefits />
+          {!hasSample && videoLink}
         </View>
         <View style={styles.pane}>
           {plans}
           {checkout}
-          {videoLink}
+          {hasSample && videoLink}
         </View>
       </ScreenScrollView>
     );
