@@ -27,7 +27,7 @@ test('acceptance 5: Good makes a new word due in 1 day, and Good the next day 3 
   const { store } = await renderSession([buildSavedWord()]);
 
   await answerCard('Good');
-  expect(screen.getByText(/^Next review tomorrow/)).toBeOnTheScreen();
+  expect(screen.getByText('Next review tomorrow at 08:00.')).toBeOnTheScreen();
   expect(selectWord(store.getState(), 'กาแฟ').dueAt).toMatch(/^2027-01-10T08:00/);
 
   await pressGuardedControl('Done');
