@@ -4,9 +4,8 @@ from dataclasses import dataclass, fields
 
 from authoring.models import ImportedTranscript
 from catalog.models import Lesson, TranscriptLine
+from config.bulk_insert import insert_instances
 from dictionary.tokens import Token
-
-INSERT_BATCH_SIZE = 1000
 
 
 @dataclass(frozen=True)
@@ -29,12 +28,12 @@ def load_current_lines(lesson: Lesson) -> list[LineSnapshot]:
 
 def store_current_lines(lesson: Lesson, lines: list[LineSnapshot]) -> None:
     TranscriptLine.objects.filter(lesson=lesson).delete()
-    TranscriptLine.objects.bulk_create(
+    insert_instances(
+        TranscriptLine,
         (
             TranscriptLine(lesson=lesson, index=index, **vars(line))
             for index, line in enumerate(lines)
         ),
-        batch_size=INSERT_BATCH_SIZE,
     )
 
 

@@ -4,6 +4,7 @@ from operator import attrgetter
 
 from django.db import connection
 
+from config.bulk_insert import insert_instances
 from dictionary.models import Lemma
 
 BATCH_SIZE = 2000
@@ -51,7 +52,7 @@ def store_lemmas(lemmas: Iterable[Lemma], stored_lemmas: Mapping[str, Lemma]) ->
             updated_lemmas.append(lemma)
             if get_transcript_values(lemma) != get_transcript_values(stored_lemma):
                 previous_meanings[lemma.id] = stored_lemma.meanings
-    _insert_lemmas(created_lemmas)
+    insert_instances(Lemma, created_lemmas)
     Lemma.objects.bulk_create(
         updated_lemmas,
         batch_size=BATCH_SIZE,
@@ -60,20 +61,3 @@ def store_lemmas(lemmas: Iterable[Lemma], stored_lemmas: Mapping[str, Lemma]) ->
         update_fields=STORED_FIELDS,
     )
     return DictionaryUpdate(len(created_lemmas), len(updated_lemmas), previous_meanings)
-
-
-def _insert_lemmas(lemmas: Iterable[Lemma]) -> None:
-    """Insert with COPY, because bulk_create would take over half the time of a full import."""
-    fields = Lemma._meta.fields
-    columns = ", ".join(field.attname for field in fields)
-    with (
-        connection.cursor() as cursor,
-        cursor.copy(f"COPY {Lemma._meta.db_table} ({columns}) FROM STDIN") as copy,
-    ):
-        for lemma in lemmas:
-            copy.write_row(
-                [
-                    field.get_db_prep_save(field.value_from_object(lemma), cursor.db)
-                    for field in fields
-                ]
-            )
