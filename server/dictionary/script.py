@@ -4,6 +4,8 @@ import re
 
 REPETITION_MARK = "ๆ"
 ABBREVIATION_MARK = "ฯ"
+# A regular expression class: consonants, vowels and tone marks, but neither of the marks above.
+LETTER_CLASS = "[ก-ฮะ-ฺเ-ๅ็-๎]"
 
 CONSONANT_PATTERN = re.compile("[ก-ฮ]")
 # Informal writing lengthens a word by repeating its last letter: มากกกก.

@@ -5,10 +5,10 @@ from thaiphon.errors import ThaiphonError
 
 from dictionary.normalisation import normalise_headword
 from dictionary.paiboon import RomanisationError, normalise_romanisation
-from dictionary.script import ABBREVIATION_MARK
+from dictionary.script import ABBREVIATION_MARK, LETTER_CLASS
 
 # Spelling rules do not cover numbers, abbreviations with periods or other scripts.
-SPELLED_WORD_PATTERN = re.compile("[ก-ฮะ-ฺเ-ๅ็-๎]+ๆ?")
+SPELLED_WORD_PATTERN = re.compile(f"{LETTER_CLASS}+ๆ?")
 
 
 def suggest_romanisation(thai: str) -> str | None:

@@ -1,4 +1,4 @@
-"""Loads the core dictionary. docs/dictionary.md describes the file format."""
+"""Loads the core dictionary. content/README.md describes the file format."""
 
 import re
 from pathlib import Path
@@ -78,7 +78,7 @@ def _parse_row(line: str) -> Lemma:
     thai, romanisation, pos, meanings, classifiers = cells
     if not is_thai_word(thai):
         raise ValueError(f"thai must be a Thai word: thai={thai!r}")
-    senses = [parse_sense(text, pos) for text in _split_cell(meanings)]
+    senses = [_parse_sense(text, pos) for text in _split_cell(meanings)]
     if not senses:
         raise ValueError("meanings must not be empty")
     romanisation = normalise_romanisation(romanisation)
@@ -93,7 +93,7 @@ def _parse_row(line: str) -> Lemma:
     )
 
 
-def parse_sense(text: str, default_pos: str) -> Sense:
+def _parse_sense(text: str, default_pos: str) -> Sense:
     """Parse `evening` or `[noun] evening`. Raises ValueError for an unknown part of speech."""
     match = POS_PREFIX_PATTERN.fullmatch(text)
     pos, meaning = match.groups() if match else (default_pos, text)

@@ -40,7 +40,7 @@ def import_dictionary(
         stored_lemmas_by_spelling[lemma.thai].append(lemma)
     lemmas = []
     for spelling, spelling_entries in entries.items():
-        homographs = group_homographs(spelling_entries, wikipron_readings.get(spelling, []))
+        homographs = group_homographs(spelling, spelling_entries, wikipron_readings)
         for lemma in _build_lemmas(spelling, homographs, stored_lemmas_by_spelling[spelling]):
             lemma.is_in_wiktionary = spelling in wikipron_readings
             lemmas.append(lemma)

@@ -1,8 +1,9 @@
-"""Chooses the reading of each sense, and groups the senses of a spelling by reading."""
+"""Groups the senses of a spelling by reading."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
+from dictionary.importing.pronunciations import ReadingsBySpelling, choose_reading
 from dictionary.importing.volubilis import VolubilisEntry
 from dictionary.models import Sense
 from dictionary.paiboon import Reading
@@ -16,14 +17,14 @@ class Homograph:
 
 
 def group_homographs(
-    entries: Sequence[VolubilisEntry], wikipron_readings: Sequence[Reading]
+    spelling: str, entries: Sequence[VolubilisEntry], wikipron_readings: ReadingsBySpelling
 ) -> list[Homograph]:
     """Group `entries` in their order. Returns no group if neither source has a reading."""
     # Beside rows that have a reading, a row without one is usually a longer word cut short.
     usable_entries = [entry for entry in entries if entry.readings] or entries
     homographs: dict[tuple[str, ...], Homograph] = {}
     for entry in usable_entries:
-        reading = _choose_reading(entry.readings, wikipron_readings)
+        reading = choose_reading(spelling, entry.readings, wikipron_readings)
         if reading is None:
             continue
         homograph = homographs.setdefault(get_initials(reading), Homograph(reading))
@@ -32,7 +33,7 @@ def group_homographs(
         homograph.classifiers = list(dict.fromkeys(homograph.classifiers + entry.classifiers))
     groups = list(homographs.values())
     # A second reading that only Volubilis has is usually a typing error.
-    return groups if wikipron_readings else groups[:1]
+    return groups if spelling in wikipron_readings else groups[:1]
 
 
 def get_initials(reading: Reading) -> tuple[str, ...]:
@@ -41,30 +42,3 @@ def get_initials(reading: Reading) -> tuple[str, ...]:
     Readings that differ only in tone or vowel length are variants of one word.
     """
     return tuple(syllable.initial for syllable in reading)
-
-
-def _choose_reading(
-    volubilis_readings: Sequence[Reading], wikipron_readings: Sequence[Reading]
-) -> Reading | None:
-    if not wikipron_readings:
-        return volubilis_readings[0] if volubilis_readings else None
-    # max() keeps the first of equals. The longer readings are often forms used only in compounds.
-    return max(
-        sorted(wikipron_readings, key=len),
-        key=lambda reading: [_score_agreement(reading, other) for other in volubilis_readings],
-    )
-
-
-def _score_agreement(reading: Reading, other_reading: Reading) -> tuple[int, int, int]:
-    """Return a sort key: by closeness in syllable count, then equal tones, then equal sounds."""
-    pairs = list(zip(reading, other_reading, strict=False))
-    return (
-        -abs(len(reading) - len(other_reading)),
-        sum(left.tone == right.tone for left, right in pairs),
-        sum(
-            (left.initial == right.initial)
-            + (left.vowel == right.vowel)
-            + (left.final == right.final)
-            for left, right in pairs
-        ),
-    )

@@ -10,6 +10,8 @@ from functools import cache
 from dictionary.paiboon import Reading
 from dictionary.script import REPETITION_MARK
 
+# Each stands for syllables that are spoken but not written.
+OMISSION_MARKS = "ๆฯ."
 INITIAL_LETTERS = {
     **{"g": "ก", "k": "ขฃคฅฆ", "ng": "ง", "j": "จ", "ch": "ฉชฌ", "y": "ญย", "h": "หฮ", "": "อ"},
     **{"d": "ฎดฑ", "dt": "ฏต", "t": "ฐฑฒถทธ", "n": "ณน", "s": "ซศษสท", "r": "รฤ", "l": "ลฬฦ"},
@@ -32,8 +34,8 @@ SOUNDED_CONSONANT_PATTERN = re.compile("(?![ยรวหอธฐ]|.{1,2}[ิุ
 
 
 def is_reading_plausible(spelling: str, reading: Reading) -> bool:
-    """Whether `reading` starts and ends as `spelling` does and has enough sounds for it."""
-    letters = spelling.rstrip("ๆฯ.")
+    """Whether `reading` starts and ends as `spelling` does and has about as many sounds."""
+    letters = spelling.rstrip(OMISSION_MARKS)
     last_syllable = reading[-1]
     if spelling.endswith(REPETITION_MARK) and last_syllable not in reading[:-1]:
         return False
@@ -43,6 +45,18 @@ def is_reading_plausible(spelling: str, reading: Reading) -> bool:
         and end_pattern.search(letters) is not None
         and len(reading) >= len(WRITTEN_VOWEL_PATTERN.findall(letters))
         and _count_consonants(reading) >= len(SOUNDED_CONSONANT_PATTERN.findall(letters))
+        and _has_letter_for_each_initial(spelling, reading)
+    )
+
+
+def _has_letter_for_each_initial(spelling: str, reading: Reading) -> bool:
+    if any(mark in spelling for mark in OMISSION_MARKS):
+        return True
+    # Each search resumes the iterator, so the letters must be in the order of the syllables.
+    letters = iter(spelling)
+    return all(
+        any(letter in initial_letters for letter in letters)
+        for initial_letters in (_get_initial_letters(syllable.initial) for syllable in reading)
     )
 
 

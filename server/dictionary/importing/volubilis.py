@@ -98,7 +98,8 @@ def _read_rows(path: Path) -> Iterator[dict[str, str]]:
             f"{path}: not a Volubilis workbook: row 2 lacks {', '.join(missing_columns)}"
         )
     indexes = {column: header.index(column) for column in COLUMNS}
-    for row in rows[2:]:
+    # A commoner sense has translations into more languages. _rank_row keeps this order for ties.
+    for row in sorted(rows[2:], key=lambda row: row.count("")):
         yield {column: " ".join(str(row[index]).split()) for column, index in indexes.items()}
 
 

@@ -58,6 +58,26 @@ def test_volubilis_chooses_among_wikipron_rows(import_rows):
     assert get_values_by_id("tones") == {"ไข่": ["low"]}
 
 
+def test_compound_takes_its_tones_from_the_wikipron_words_in_it(import_rows):
+    import_rows(build_volubilis_row("ไข่งู", "-khai -ngu", "snake egg"), ipa=["ไข่\tkʰ a j ˨˩"])
+
+    assert get_values_by_id("romanisation") == {"ไข่งู": "kài-nguu"}
+
+
+def test_word_that_only_looks_like_a_compound_keeps_its_reading(import_rows):
+    ipa = ["เส\ts eː ˩˩˦", "นอ\tn ɔː ˧"]
+
+    import_rows(build_volubilis_row("เสนอ", "_sa/noē", "offer"), ipa=ipa)
+
+    assert get_values_by_id("romanisation") == {"เสนอ": "sà-nə̌ə"}
+
+
+def test_word_with_a_mid_tone_on_a_dead_syllable_is_not_stored(import_rows):
+    import_rows(build_volubilis_row("รถไฟ", "-rot -fai", "train"))
+
+    assert not Lemma.objects.exists()
+
+
 def test_wikipron_supplies_a_missing_pronunciation(import_rows):
     import_rows(build_volubilis_row("ไข่", "", "egg"), ipa=["ไข่\tkʰ a j ˨˩"])
 

@@ -70,6 +70,7 @@ def test_irregular_reading_is_plausible(spelling, romanisation):
         pytest.param("คนขับรถ", "kon-rót", id="middle missing"),
         pytest.param("ช้าๆ", "cháa", id="repetition missing"),
         pytest.param("ไฟ", "rót-fai", id="longer word"),
+        pytest.param("คนรถ", "kon-kàp-rót", id="middle added"),
     ],
 )
 def test_reading_of_another_word_is_implausible(spelling, romanisation):

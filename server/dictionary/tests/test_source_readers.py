@@ -28,6 +28,15 @@ def test_everyday_sense_comes_first(read_rows):
     assert meanings == ["eye", "grandfather", "knot in wood"]
 
 
+def test_sense_with_more_filled_cells_comes_first_within_a_level(read_rows):
+    entries = read_rows(
+        build_volubilis_row("ตา", "-tā", "knot in wood"),
+        build_volubilis_row("ตา", "-tā", "eye", classifiers="ข้าง"),
+    )
+
+    assert [entry.sense["meaning"] for entry in entries["ตา"]] == ["eye", "knot in wood"]
+
+
 def test_obsolete_sense_comes_last(read_rows):
     entries = read_rows(
         build_volubilis_row("ตา", "-tā", "occasion", usage="(obsol.)"),
