@@ -5,7 +5,7 @@ from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import transaction
 
-from authoring.lemma_changes import apply_lemma_changes
+from authoring.dictionary_updates import apply_dictionary_update
 from dictionary.importing.files import DataFileError
 from dictionary.importing.full import import_dictionary
 
@@ -31,7 +31,7 @@ class Command(BaseCommand):
                     wikipron_path=wikipron,
                     report_progress=self.stdout.write,
                 )
-                warnings = apply_lemma_changes(previous_meanings=update.previous_meanings)
+                warnings = apply_dictionary_update(update=update)
         except DataFileError as error:
             raise CommandError(error) from error
         for warning in warnings:

@@ -3,7 +3,7 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError
 from django.db import transaction
 
-from authoring.lemma_changes import apply_lemma_changes
+from authoring.dictionary_updates import apply_dictionary_update
 from dictionary.importing.core import load_core_dictionary
 from dictionary.importing.files import DataFileError
 
@@ -17,6 +17,6 @@ class Command(BaseCommand):
             update = load_core_dictionary()
         except DataFileError as error:
             raise CommandError(error) from error
-        for warning in apply_lemma_changes(previous_meanings=update.previous_meanings):
+        for warning in apply_dictionary_update(update=update):
             self.stderr.write(warning, self.style.WARNING)
         self.stdout.write(f"Core dictionary: {update}.")
