@@ -3,4 +3,3 @@ class SubtitleError(Exception):
 
     def __init__(self, file_name: str, cause: str) -> None:
         super().__init__(f"{file_name}: {cause}")
-        self.file_name = file_name

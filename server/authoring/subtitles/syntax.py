@@ -26,7 +26,7 @@ TIMING_CANDIDATE_PATTERN = re.compile(
 # The empty line stands where the top row of an auto-caption, a single space, was trimmed.
 TRIMMED_ROW_PATTERN = re.compile(rf"^({TIMING}.*)\n\n(?!(?:.+\n)?{TIMING}|NOTE|$)", re.MULTILINE)
 TIMING_ROW_START_PATTERN = re.compile(rf"^(?={TIMING})", re.MULTILINE)
-BLANK_ROW_PATTERN = re.compile(r"^[ \t]*\n", re.MULTILINE)
+BLANK_TOP_ROW_PATTERN = re.compile(rf"^({TIMING}.*\n)[ \t]*\n", re.MULTILINE)
 # The SRT parser would take the middle of "a<b and c>d" for a tag and drop its words.
 LITERAL_BRACKET_PATTERN = re.compile(r"<(?=[bisu] \w[^<>=]*>)", re.IGNORECASE)
 
@@ -63,6 +63,6 @@ def normalise_layout(text: str, subtitle_format: str) -> str:
     if subtitle_format == "vtt":
         return TRIMMED_ROW_PATTERN.sub("\\1\n \n", text)
     if subtitle_format == "sbv":
-        return TIMING_ROW_START_PATTERN.sub("\n", BLANK_ROW_PATTERN.sub("", text))
+        return TIMING_ROW_START_PATTERN.sub("\n", BLANK_TOP_ROW_PATTERN.sub(r"\1", text))
     text = LITERAL_BRACKET_PATTERN.sub("&lt;", text)
     return f"1\n{text}" if TIMING_PATTERN.match(text) else text

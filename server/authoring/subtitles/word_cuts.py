@@ -7,11 +7,12 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from authoring.subtitles.cues import Cue, count_non_space_characters
-from dictionary.compounds import join_curated_compounds
 from dictionary.lexicon import Lexicon
+from dictionary.script import LETTER_CLASS
 from dictionary.segmentation import segment_words
+from dictionary.words import split_line
 
-THAI_RUN_PATTERN = re.compile(r"[ก-ฮะ-ฺเ-ๅ็-๎]+")
+THAI_RUN_PATTERN = re.compile(f"{LETTER_CLASS}+")
 # The repetition mark, the abbreviation mark and the น. of a time belong to the word before them.
 TRAILING_MARK_PATTERN = re.compile(r"(?:ๆ|ฯ(?!ลฯ))+|(?<=\d)น\.")
 # Auto-captions clear the screen after a timeout, also in the middle of a slowly spoken word.
@@ -74,7 +75,7 @@ def find_word_cuts(text: str, row_ends: set[int], lexicon: Lexicon) -> Iterator[
         if row_ends.isdisjoint(range(match.start() + 1, match.end())):
             continue
         word_start = match.start()
-        for word in join_curated_compounds(segment_words(match[0], lexicon), lexicon):
+        for word in split_line(match[0], lexicon):
             for length in range(1, len(word)):
                 if word_start + length in row_ends and word in lexicon.word_costs:
                     yield WordCut(word_start + length, word[:length], word[length:])

@@ -113,3 +113,9 @@ def test_simultaneous_cues_over_2000_characters_are_rejected():
     text = build_timed_srt(*((0, 0, f"กาแฟ {number}") for number in range(300)))
 
     assert read_error(text) == "th.srt: the cue at 0:00.000 is longer than 2,000 characters."
+
+
+def test_sbv_timing_with_a_missing_colon_is_not_taken_for_text():
+    message = read_error("0:00:01.000,0:00:03.000\nชา\n\n0:0003.000,0:00:05.000\nกาแฟ\n")
+
+    assert message == "th.srt: line 4 has a broken or missing timestamp: “0:0003.000,0:00:05.000”."

@@ -57,6 +57,12 @@ def test_core_compound_of_very_common_words_is_rejoined():
     assert read_thai(build_srt("มาที่", "นี่ทุกวัน")) == ["มาที่นี่", "ทุกวัน"]
 
 
+def test_phrase_that_is_taught_as_separate_words_is_not_moved():
+    LemmaFactory(thai="ชอบกาแฟเย็น", romanisation="chɔ̂ɔp-gaa-fɛɛ-yen", source="imported")
+
+    assert read_thai(build_srt("ชอบ", "กาแฟเย็น")) == ["ชอบ", "กาแฟเย็น"]
+
+
 def test_pronoun_that_starts_a_sentence_stays_in_its_line():
     assert read_thai(build_srt("สวัสดีครับ", "ผมชอบชา")) == ["สวัสดีครับ", "ผมชอบชา"]
 
