@@ -33,6 +33,8 @@ INSTALLED_APPS = [
     "dictionary",
     "catalog",
     "authoring",
+    # Deletes a replaced or orphaned cover file after the transaction commits. It must be last.
+    "django_cleanup.apps.CleanupConfig",
 ]
 
 MIDDLEWARE = [

@@ -34,6 +34,31 @@ def test_saved_cover_is_cropped_to_960_by_540():
     assert (lesson.cover.width, lesson.cover.height) == (960, 540)
 
 
+@pytest.mark.django_db
+def test_replaced_cover_file_is_deleted(media_root, django_capture_on_commit_callbacks):
+    lesson = LessonFactory()
+    save_cover(lesson, encode_image(Image.new("RGB", (640, 360), "red")))
+
+    with django_capture_on_commit_callbacks(execute=True):
+        save_cover(lesson, encode_image(Image.new("RGB", (640, 360), "blue")))
+
+    assert list(media_root.rglob("*.jpg")) == [media_root / lesson.cover.name]
+
+
+@pytest.mark.django_db
+def test_deleted_lesson_leaves_the_identical_cover_of_another(
+    media_root, django_capture_on_commit_callbacks
+):
+    lessons = LessonFactory.create_batch(2)
+    for lesson in lessons:
+        save_cover(lesson, encode_image(Image.new("RGB", (640, 360))))
+
+    with django_capture_on_commit_callbacks(execute=True):
+        lessons[0].delete()
+
+    assert list(media_root.rglob("*.jpg")) == [media_root / lessons[1].cover.name]
+
+
 def test_exif_orientation_is_applied():
     assert Image.open(resize_cover(build_upside_down_photo())).getpixel((0, 0)) == (255, 255, 255)
 
