@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { spacing } from '@/theme';
 
 interface StackHeaderProps {
@@ -14,16 +13,9 @@ interface StackHeaderProps {
 
 /** The header of a pushed screen: Back, the title and optional controls. */
 export function StackHeader({ title, children }: StackHeaderProps): ReactNode {
-  const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-back"
-        iconSize={24}
-        label="Back"
-        variant="plain"
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <AppText role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
         {title}
       </AppText>

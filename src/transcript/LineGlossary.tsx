@@ -9,7 +9,10 @@ import { AppText } from '@/components/AppText';
 import { PressableSurface } from '@/components/PressableSurface';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
+import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+const MAX_THREE_COLUMN_SCALE = 1.15;
 
 /** A line word by word. While Focus hides the line's English, it shows no meanings. */
 export function LineGlossary({
@@ -17,6 +20,8 @@ export function LineGlossary({
   lemmasById,
 }: Pick<LineWordsProps, 'line' | 'lemmasById'>): ReactNode {
   const styles = useStyles();
+  const scale = useSetting('textScale');
+  const showRomanisation = useSetting('showRomanisation');
   const pressWord = usePressWord();
   const isHidden = useTranscriptSelector((state) => selectIsEnglishHidden(state, line.index));
   return (
@@ -24,20 +29,21 @@ export function LineGlossary({
       {line.tokens.map((token, index) => {
         const lemma = lemmasById.get(token.lemmaId);
         if (!lemma) return null;
-        const gloss = isHidden ? lemma.romanisation : lemma.meanings[token.meaningIndex];
         return (
           <PressableSurface
             key={index}
-            aria-label={`${lemma.thai}, ${gloss}`}
             onPress={() => pressWord({ line, token, lemma })}
-            style={styles.tile}
+            style={[styles.tile, scale > MAX_THREE_COLUMN_SCALE && styles.wideTile]}
           >
-            <ThaiText variant="thaiSmall">{lemma.thai}</ThaiText>
-            {isHidden ? (
-              <Romanisation text={lemma.romanisation} scale={0.85} />
-            ) : (
-              <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-                {gloss}
+            <ThaiText variant="thaiSmall" scale={scale}>
+              {lemma.thai}
+            </ThaiText>
+            {isHidden && showRomanisation && (
+              <Romanisation text={lemma.romanisation} scale={scale} />
+            )}
+            {!isHidden && (
+              <AppText variant="caption" color="textSecondary" numberOfLines={2} scale={scale}>
+                {lemma.meanings[token.meaningIndex]}
               </AppText>
             )}
           </PressableSurface>
@@ -59,4 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tint,
     borderRadius: radii.button,
   },
+  wideTile: { flexBasis: '45%', maxWidth: '49.5%' },
 }));

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenLesson } from './LessonContext';
 import { LinePosition } from './LinePosition';
 import { AppText } from '@/components/AppText';
+import { BackButton } from '@/components/BackButton';
 import { Chip } from '@/components/Chip';
 import type { IconName } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/theme';
 import { useSelectMode } from '@/transcript/selection/useSelectMode';
 import { focusToggled, sheetChanged } from '@/transcript/transcriptSlice';
@@ -18,7 +17,6 @@ const MIN_WIDTH_FOR_ICONS_AND_LABELS = 380;
 const MAX_TITLE_SYSTEM_SCALE = 1.4;
 
 export function LessonHeader(): ReactNode {
-  const navigation = useNavigation();
   const dispatch = useTranscriptDispatch();
   const { lesson, lessonLayout } = useOpenLesson();
   const { isSelecting, startSelecting, stopSelecting } = useSelectMode();
@@ -36,13 +34,7 @@ export function LessonHeader(): ReactNode {
 
   return (
     <View style={isVertical ? styles.column : styles.row}>
-      <IconButton
-        icon="chevron-back"
-        iconSize={24}
-        label="Back"
-        variant="plain"
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <View style={styles.title}>
         {isTabletop && <LinePosition hasProgressBar={isUnfolded} />}
         {!isTabletop && !isVertical && (

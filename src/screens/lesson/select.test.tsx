@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressAndroidBack } from '@/testing/device';
@@ -61,6 +62,18 @@ test('the 51st word is refused with an explanation', async () => {
 
   expect(screen.getByText('You can save up to 50 words at a time')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save 50 words')).toBeOnTheScreen();
+});
+
+test('if the saved words cannot be read, saving explains it and keeps the selection', async () => {
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('read failure'));
+  await renderLesson();
+  await pressControl('Select');
+  await pressWord(2, 'กาแฟ');
+
+  await pressControl('Save 1 word');
+
+  expect(screen.getByText(/^Your saved words couldn.t be read/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('กาแฟ')).toBeSelected();
 });
 
 test('Cancel clears the selection', async () => {

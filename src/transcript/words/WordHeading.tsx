@@ -27,6 +27,7 @@ export function WordHeading({ lemma, isCompact, scale }: WordHeadingProps): Reac
           text={lemma.romanisation}
           variant={isCompact ? 'romanisation' : 'romanisationLarge'}
           scale={scale}
+          style={styles.romanisation}
         />
       </View>
       <SpeakButton
@@ -46,4 +47,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.md,
   },
+  romanisation: { paddingBottom: spacing.sm },
 });

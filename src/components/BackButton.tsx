@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconButton } from './IconButton';
+
+export function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-back"
+      iconSize={24}
+      label="Back"
+      variant="plain"
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
