@@ -40,7 +40,10 @@ UNFOLD = {
             "href": lambda request: static("authoring/icon.svg"),
         }
     ],
-    "LOGIN": {"image": lambda request: static("authoring/login.svg")},
+    "LOGIN": {
+        "form": "authoring.forms.login.RateLimitedLoginForm",
+        "image": lambda request: static("authoring/login.svg"),
+    },
     "DASHBOARD_CALLBACK": "authoring.views.overview.add_overview_context",
     "STYLES": [
         lambda request: static("authoring/theme.css"),

@@ -49,6 +49,8 @@ MIDDLEWARE = [
 ]
 
 ROOT_URLCONF = "config.urls"
+# django-unfold's login page omits the `next` field that Django's own has.
+LOGIN_REDIRECT_URL = "admin:index"
 ASGI_APPLICATION = "config.asgi.application"
 
 TEMPLATES = [
@@ -111,6 +113,9 @@ RATE_LIMITS = {
     "code_per_email": (5, 3600),
     "code_per_ip": (30, 3600),
     "verify_per_ip": (100, 3600),
+    "admin_login_per_ip": (10, 900),
+    # Higher than the limit per IP address, so that one client cannot lock an editor out.
+    "admin_login_per_username": (30, 900),
 }
 
 # Clients can forge X-Forwarded-* headers, so they are ignored until a proxy is declared.
