@@ -70,3 +70,9 @@ def test_form_needs_a_csrf_token():
     response = Client(enforce_csrf_checks=True).post("/delete-account", {"email": EMAIL})
 
     assert response.status_code == 403
+
+
+def test_missing_csrf_cookie_is_explained():
+    response = Client(enforce_csrf_checks=True).post("/delete-account", {"email": EMAIL})
+
+    assert "cookies are turned off" in response.text

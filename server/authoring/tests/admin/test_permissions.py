@@ -34,6 +34,12 @@ def test_reading_a_transcript_needs_the_view_permission(client, lesson):
     assert client.get(get_lesson_url(lesson)).status_code == 403
 
 
+def test_a_missing_permission_is_explained(client, lesson):
+    log_in_user(client)
+
+    assertContains(client.get(get_lesson_url(lesson)), "don’t have permission", status_code=403)
+
+
 def test_the_overview_lists_no_lesson_without_the_view_permission(client, lesson):
     create_line(lesson, "ลาเต้")
     log_in_user(client)

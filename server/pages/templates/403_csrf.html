@@ -1,0 +1,1 @@
+{% include "pages/error.html" with status=403 message="This form has expired, or cookies are turned off." %}
