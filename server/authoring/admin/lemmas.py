@@ -6,8 +6,8 @@ from django.http import HttpRequest
 from django.template.loader import render_to_string
 from django.utils.html import format_html
 from django.utils.text import Truncator
-from unfold.admin import ModelAdmin
 
+from authoring.admin.base import RevisionCheckedAdmin
 from authoring.editing.lemma_search import search_lemmas
 from authoring.editing.lemma_services import create_lemma, update_lemma
 from authoring.forms.lemmas import LemmaForm
@@ -22,7 +22,7 @@ SUMMARY_FIELDS = ["list_further_senses", "source", "render_lessons"]
 
 
 @admin.register(Lemma)
-class LemmaAdmin(ModelAdmin):
+class LemmaAdmin(RevisionCheckedAdmin):
     form = LemmaForm
     actions = None
     list_display = ["render_thai", "render_pronunciation", "summarise_meanings", "source"]
@@ -33,7 +33,6 @@ class LemmaAdmin(ModelAdmin):
     search_fields = ["thai"]
     search_help_text = "Thai, romanisation or English"
     show_full_result_count = False
-    warn_unsaved_form = True
 
     class Media:
         js = ["authoring/widgets.js"]
@@ -47,11 +46,6 @@ class LemmaAdmin(ModelAdmin):
     def get_readonly_fields(self, request: HttpRequest, obj: Lemma | None = None) -> list[str]:
         # Devices store the ID, which is derived from the spelling, so the spelling is fixed.
         return ["render_thai", *SUMMARY_FIELDS] if obj else []
-
-    def get_object(self, request: HttpRequest, object_id: str, from_field: Any = None) -> Any:
-        lemmas = Lemma.objects.filter(id=object_id)
-        # Two concurrent saves would both remap meaning indexes from the same previous order.
-        return (lemmas.select_for_update() if request.method == "POST" else lemmas).first()
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Lemma], search_term: str

@@ -6,8 +6,8 @@ from django.template.defaultfilters import pluralize
 from django.template.loader import render_to_string
 from django.urls import URLPattern, path
 from django.utils.html import format_html
-from unfold.admin import ModelAdmin
 
+from authoring.admin.base import RevisionCheckedAdmin
 from authoring.admin.lesson_list import LessonChangeList, ProblemFilter
 from authoring.editing.lesson_services import delete_lesson, update_lesson_details
 from authoring.forms.lessons import LessonCreationForm, LessonDetailsForm
@@ -29,7 +29,8 @@ CATALOG_FIELDSETS = [
 
 
 @admin.register(Lesson)
-class LessonAdmin(ModelAdmin):
+class LessonAdmin(RevisionCheckedAdmin):
+    # The bulk deletion would bypass `delete_model`, so apps would not be notified.
     actions = None
     list_display = ["render_summary", "render_status", "render_problems", "render_access"]
     list_filter = ["status", ProblemFilter, "level", "video_status", "is_preview", "series"]
@@ -41,7 +42,6 @@ class LessonAdmin(ModelAdmin):
 
     change_form_template = "authoring/lesson_form.html"
     object_history_template = "authoring/lesson_history.html"
-    warn_unsaved_form = True
 
     def get_urls(self) -> list[URLPattern]:
         lesson_urls = [

@@ -30,7 +30,7 @@ class StaleLineError(ValidationError):
 
 
 def compute_revision(*values: object) -> str:
-    return hashlib.sha256(json.dumps(values, sort_keys=True).encode()).hexdigest()[:16]
+    return hashlib.sha256(json.dumps(values, sort_keys=True, default=str).encode()).hexdigest()[:16]
 
 
 def get_line_revision(line: TranscriptLine) -> str:

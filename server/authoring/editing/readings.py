@@ -28,7 +28,7 @@ def get_reading(token: Token) -> TokenReading:
 
 def has_chosen_reading(token: Token) -> bool:
     """Whether an editor or a lesson's script chose the reading, which is otherwise a default."""
-    return token.get("is_confirmed", False) or token["is_name"] or token["meaning_index"] > 0
+    return token.get("is_confirmed", False) or token["is_name"]
 
 
 def apply_reading(

@@ -1,13 +1,14 @@
 from typing import Any
 
-from django import forms
 from django.core.exceptions import ValidationError
 from django.utils.text import get_text_list
 from unfold.widgets import UnfoldAdminTextInputWidget
 
 from authoring.forms.fields import RomanisationField
 from authoring.forms.meanings import MeaningRow, MeaningsField
+from authoring.forms.revisions import RevisionCheckedForm
 from catalog.models import Lesson
+from dictionary.entries import get_own_senses
 from dictionary.lemma_ids import build_lemma_id
 from dictionary.models import MAX_HEADWORD_LENGTH, Lemma
 from dictionary.normalisation import normalise_headword
@@ -32,7 +33,7 @@ def validate_lemma(*, thai: str, romanisation: str, lemma_id: str = "") -> None:
             )
 
 
-class LemmaForm(forms.ModelForm):  # type: ignore[type-arg]
+class LemmaForm(RevisionCheckedForm):
     romanisation = RomanisationField(help_text="Paiboon. The tone marks set the tones.")
     meaning_rows = MeaningsField(
         label="Meanings", help_text="The everyday meaning comes first. Clear one to remove it."
@@ -44,11 +45,13 @@ class LemmaForm(forms.ModelForm):  # type: ignore[type-arg]
         help_texts = {"classifiers": "Separate them with commas."}
         widgets = {"classifiers": UnfoldAdminTextInputWidget}
 
-    def get_initial_for_field(self, field: forms.Field, field_name: str) -> Any:
-        if field_name == "meaning_rows" and self.instance.id:
-            meanings = self.instance.meanings
-            return list(map(MeaningRow, meanings, self.instance.meaning_pos, meanings))
-        return super().get_initial_for_field(field, field_name)
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        if self.instance.id:
+            self.initial["meaning_rows"] = [
+                MeaningRow(stored_text=sense["meaning"], pos=sense["pos"], text=sense["meaning"])
+                for sense in get_own_senses(self.instance)
+            ]
 
     def clean_thai(self) -> str:
         return normalise_headword(self.cleaned_data["thai"])
@@ -80,6 +83,7 @@ class LemmaForm(forms.ModelForm):  # type: ignore[type-arg]
             )
 
     def clean(self) -> None:
+        super().clean()
         if not self.errors:
             validate_lemma(
                 thai=self.cleaned_data.get("thai", self.instance.thai),

@@ -8,6 +8,7 @@ from unfold.widgets import UnfoldAdminIntegerFieldWidget, UnfoldAdminTextInputWi
 
 from authoring.covers import MAX_COVER_MB, resize_cover
 from authoring.forms.fields import SubtitleFileField
+from authoring.forms.revisions import RevisionCheckedForm
 from authoring.importing.video_links import parse_video_id
 from authoring.subtitles.errors import SubtitleError
 from authoring.subtitles.limits import MAX_DURATION_HOURS, MAX_LINE_COUNT
@@ -39,7 +40,7 @@ class SubtitleFilesForm(forms.Form):
             raise ValidationError(str(error), code="invalid_subtitles") from error
 
 
-class LessonForm(forms.ModelForm):  # type: ignore[type-arg]
+class LessonForm(RevisionCheckedForm):
     video_id = forms.CharField(
         label="YouTube link",
         required=False,

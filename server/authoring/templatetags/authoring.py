@@ -7,10 +7,11 @@ from django.utils.safestring import SafeString
 
 from authoring.editing.problems import Problem
 from authoring.subtitles.cues import format_timestamp
-from dictionary.models import Lemma
+from dictionary.entries import get_own_senses
 from dictionary.paiboon import get_tones
 
 register = template.Library()
+register.filter(get_own_senses)
 
 PROBLEM_FORMATS = {
     Problem.UNKNOWN_WORD: "{count:,} unknown word{suffix}",
@@ -29,12 +30,6 @@ def format_time(time_ms: int) -> str:
 def colour_tones(romanisation: str) -> SafeString:
     syllables = zip(get_tones(romanisation), romanisation.split("-"), strict=True)
     return format_html_join("-", '<span class="tone-{}">{}</span>', syllables)
-
-
-@register.filter
-def list_meanings(lemma: Lemma) -> list[tuple[str, str]]:
-    """Returns each meaning after its part of speech."""
-    return list(zip(lemma.meaning_pos, lemma.meanings, strict=True))
 
 
 @register.filter

@@ -1,4 +1,4 @@
-{% extends "admin/change_form.html" %}
+{% extends "authoring/revision_checked_form.html" %}
 
 {% block nav-global %}{% endblock %}
 {% block nav-global-side %}{% endblock %}

@@ -14,6 +14,10 @@ def get_lesson_url(lesson, page_name="transcript"):
     return reverse(f"admin:catalog_lesson_{page_name}", args=[lesson.id])
 
 
+def get_form_revision(client, url):
+    return client.get(url).context["adminform"].form["revision"].value() or ""
+
+
 def post_operation(client, line, operation, word="", **fields):
     """Submits a form of the transcript editor from a page that shows `line` as it is in memory."""
     url = f"{get_lesson_url(line.lesson)}?line={line.id}&word={word}"

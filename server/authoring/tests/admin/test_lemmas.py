@@ -1,7 +1,7 @@
 import pytest
 from pytest_django.asserts import assertContains
 
-from authoring.tests.admin.support import post_operation, reload_model
+from authoring.tests.admin.support import get_form_revision, post_operation, reload_model
 from authoring.tests.editing.support import create_line, get_values
 from catalog.tests.factories import LessonFactory
 from dictionary.models import Lemma
@@ -13,6 +13,7 @@ UNCHANGED_ROWS = [("cold", "cold"), ("evening", "evening")]
 def post_lemma(client, path="เย็น/change/", rows=UNCHANGED_ROWS, **overrides):
     """Each of `rows` is a meaning's stored text and its new text."""
     fields = {
+        "revision": get_form_revision(client, LEMMA_LIST_URL + path),
         "romanisation": "yen",
         "meaning_rows_stored_text": [stored_text for stored_text, _ in rows],
         "meaning_rows_text": [text for _, text in rows],
@@ -85,6 +86,38 @@ def test_tokens_keep_meanings_that_are_both_moved_and_reworded(admin_client, lin
 
     assert Lemma.objects.get(id="เย็น").meanings == ["calm", "dusk", "iced"]
     assert get_values(reload_model(line).tokens, "meaning_index") == [2, 1]
+
+
+def test_a_new_order_of_meanings_is_saved(admin_client):
+    post_lemma(admin_client, rows=[("evening", "evening"), ("cold", "cold")])
+
+    assert Lemma.objects.get(id="เย็น").meanings == ["evening", "cold"]
+
+
+def test_a_new_part_of_speech_is_saved(admin_client):
+    post_lemma(admin_client, meaning_rows_pos=["adjective", "noun"])
+
+    assert Lemma.objects.get(id="เย็น").meaning_pos == ["adjective", "noun"]
+
+
+def test_a_stale_form_does_not_overwrite_a_newer_pronunciation(admin_client):
+    stale_revision = get_form_revision(admin_client, f"{LEMMA_LIST_URL}เย็น/change/")
+    post_lemma(admin_client, romanisation="yén")
+
+    response = post_lemma(admin_client, revision=stale_revision, classifiers="วัน")
+
+    assertContains(response, "This lemma was changed elsewhere")
+    assert Lemma.objects.get(id="เย็น").romanisation == "yén"
+
+
+def test_a_new_first_meaning_leaves_a_homograph_unconfirmed(admin_client, lesson):
+    create_line(lesson, "เขา")
+    rows = [("", "they"), ("he, she", "he, she")]
+
+    post_lemma(admin_client, "เขา/change/", rows=rows, romanisation="káo")
+
+    assert lesson.lines.get().tokens[0]["meaning_index"] == 1
+    assertContains(admin_client.get("/admin/"), "1 unconfirmed tone")
 
 
 def test_an_unused_meaning_can_be_removed(admin_client, lesson):

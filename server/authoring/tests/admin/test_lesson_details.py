@@ -7,17 +7,25 @@ from authoring.editing.lesson_services import update_lesson_details
 from authoring.tests.admin.support import (
     LESSON_FIELDS,
     build_png_upload,
+    get_form_revision,
     get_lesson_url,
+    post_line_update,
     reload_model,
 )
 from authoring.tests.editing.support import create_line
 from catalog.models import Lesson
+from catalog.notifications import notify_catalog_changed
 from catalog.tests.factories import LessonFactory, PublishedLessonFactory, SeriesFactory
 
 
 def post_details(client, lesson, **overrides):
-    fields = LESSON_FIELDS | {"video_id": lesson.video_id, "duration_sec": 60} | overrides
-    return client.post(get_lesson_url(lesson, "change"), fields)
+    url = get_lesson_url(lesson, "change")
+    fields = {
+        "revision": get_form_revision(client, url),
+        "video_id": lesson.video_id,
+        "duration_sec": 60,
+    }
+    return client.post(url, LESSON_FIELDS | fields | overrides)
 
 
 def post_transition(client, lesson, transition):
@@ -43,6 +51,34 @@ def test_saving_details_does_not_undo_a_concurrent_publication(lesson):
     update_lesson_details(lesson=lesson, changed_fields=["title"])
 
     assert Lesson.objects.get(title="Tea").status == "published"
+
+
+def test_a_stale_form_does_not_overwrite_a_newer_title(admin_client, lesson):
+    stale_revision = get_form_revision(admin_client, get_lesson_url(lesson, "change"))
+    post_details(admin_client, lesson, title="Tea")
+
+    response = post_details(admin_client, lesson, revision=stale_revision, topic="Drinks")
+
+    assertContains(response, "This lesson was changed elsewhere")
+    assert reload_model(lesson).title == "Tea"
+
+
+def test_a_line_edit_does_not_make_the_details_form_stale(admin_client, lesson):
+    revision = get_form_revision(admin_client, get_lesson_url(lesson, "change"))
+    post_line_update(admin_client, create_line(lesson, "กาแฟ"), english="A coffee.")
+
+    post_details(admin_client, lesson, revision=revision, title="Tea")
+
+    assert reload_model(lesson).title == "Tea"
+
+
+def test_a_new_cover_of_a_published_lesson_notifies_the_apps(
+    admin_client, django_capture_on_commit_callbacks
+):
+    with django_capture_on_commit_callbacks() as callbacks:
+        post_details(admin_client, PublishedLessonFactory(), cover=build_png_upload())
+
+    assert notify_catalog_changed in callbacks
 
 
 def test_a_lesson_whose_video_id_is_not_from_youtube_stays_editable(admin_client):

@@ -14,10 +14,10 @@
             <a class="text-link hint" href="{% url 'admin:dictionary_lemma_change' lemma.id|admin_urlquote %}" target="_blank">Edit in the dictionary</a>
           {% endif %}
         </div>
-        {% for pos, meaning in lemma|list_meanings %}
+        {% for sense in lemma|get_own_senses %}
           <label class="meaning-option">
-            <input type="radio" name="choice" value="{{ lemma.id }}|{{ meaning }}" required{% if lemma.id == token.lemma_id and forloop.counter0 == token.meaning_index %} checked{% endif %}>
-            <span>{{ meaning }} <span class="hint">{{ pos }}</span></span>
+            <input type="radio" name="choice" value="{{ lemma.id }}|{{ sense.meaning }}" required{% if lemma.id == token.lemma_id and forloop.counter0 == token.meaning_index %} checked{% endif %}>
+            <span>{{ sense.meaning }} <span class="hint">{{ sense.pos }}</span></span>
           </label>
         {% endfor %}
       </div>
