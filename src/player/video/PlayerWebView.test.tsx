@@ -57,6 +57,7 @@ describe('links', () => {
     ['the page itself loads', 'https://app.siang/', true, true, []],
     ['the player’s own frame loads', 'https://video.example.com/embed', false, true, []],
     ['a link that would replace the page opens outside', WATCH_URL, true, false, [[WATCH_URL]]],
+    ['a link without isTopFrame opens outside', WATCH_URL, undefined, false, [[WATCH_URL]]],
     ['a link that is not a web address is dropped', 'sms:123', true, false, []],
   ])('%s', (_description, url, isTopFrame, expectedResult, expectedCalls) => {
     const shouldLoad = getWebView().props.onShouldStartLoadWithRequest({ url, isTopFrame });

@@ -11,9 +11,9 @@ export function openPlayerLink(url: string): void {
 }
 
 /** Returns whether the WebView may load the URL. A link would replace the page, so it opens outside. */
-export function handleLoadRequest(request: { url: string; isTopFrame: boolean }): boolean {
-  // iOS also asks about the player's own frames.
-  if (!request.isTopFrame || PAGE_URLS.includes(request.url)) return true;
+export function handleLoadRequest(request: { url: string; isTopFrame?: boolean }): boolean {
+  // iOS also asks about the player's own frames. Android does not, and omits isTopFrame.
+  if (request.isTopFrame === false || PAGE_URLS.includes(request.url)) return true;
   openPlayerLink(request.url);
   return false;
 }
