@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { StoreProvider } from '@/store/StoreProvider';
 import { FONT_ASSETS } from '@/theme/fonts';
 
+// The first screen hides it: RootNavigator, or SliceRecovery after a failed read.
 void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
@@ -24,13 +25,7 @@ interface AppProps {
 export function App({ dependencies, children }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // After a font error the app opens with the system fonts.
-  const isReady = areFontsLoaded || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
-  if (!isReady) return null;
+  if (!areFontsLoaded && !fontError) return null;
   return (
     <DependenciesContext value={dependencies}>
       <GestureHandlerRootView>

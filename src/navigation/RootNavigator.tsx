@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
@@ -33,7 +34,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactNode {
   useUnfoldDetection();
   return (
-    <NavigationContainer theme={useNavigationTheme()} linking={linking}>
+    <NavigationContainer theme={useNavigationTheme()} linking={linking} onReady={SplashScreen.hide}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => (
@@ -41,7 +42,12 @@ export function RootNavigator(): ReactNode {
         )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen
+          name="Lesson"
+          component={LessonScreen}
+          // From iOS 26 a swipe anywhere goes back, which includes a drag of the video's seek bar.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="Paywall"
           component={PaywallScreen}

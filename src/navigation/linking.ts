@@ -9,7 +9,7 @@ function parseStartMs(value: string): number | undefined {
 
 /** Deep links, such as siang://lessons/<lessonId>?startMs=12000. */
 export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: [createURL('')],
+  prefixes: [createURL('/')],
   config: {
     // Back from a linked screen leads to the tabs.
     initialRouteName: 'Tabs',

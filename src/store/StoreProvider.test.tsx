@@ -52,7 +52,7 @@ describe('after a failed write', () => {
   });
 
   test('a toast reports it', () => {
-    expect(screen.getByText(/^Couldn't save your changes/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t save your changes/)).toBeOnTheScreen();
   });
 
   test('a banner stays until a retry succeeds', async () => {

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { type Persistor, persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -8,9 +7,8 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { type AppStore, createAppStore } from './createAppStore';
 import { useAppDispatch } from './hooks';
 import { quarantineSlice } from './persistSlice';
+import { SliceRecovery } from './SliceRecovery';
 import { useWriteFailureToast } from './WriteFailureBanner';
-import { Button } from '@/components/Button';
-import { FullScreenMessage } from '@/components/FullScreenMessage';
 import { type AppDependencies, useDependencies } from '@/dependencies';
 import { loadVocab } from '@/vocab/storage/loadVocab';
 
@@ -59,17 +57,10 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
       return <RehydratedApp>{children}</RehydratedApp>;
     }
     return (
-      <FullScreenMessage
-        icon="alert-circle-outline"
-        message="Some of your settings or lesson progress couldn't be read. Nothing has been changed."
-      >
-        <Button label="Retry" onPress={retryRead} style={styles.retryButton} />
-        <Button
-          label="Continue without them"
-          variant="plain"
-          onPress={() => void acceptDefaults(unreadableSliceKeys)}
-        />
-      </FullScreenMessage>
+      <SliceRecovery
+        onRetry={retryRead}
+        onContinue={() => void acceptDefaults(unreadableSliceKeys)}
+      />
     );
   }
 
@@ -79,7 +70,3 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
     </Provider>
   );
 }
-
-const styles = StyleSheet.create({
-  retryButton: { minWidth: 220 },
-});
