@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { AppText, type AppTextProps } from './AppText';
+import { useAnnouncement } from '@/device/useAnnouncement';
 
 interface InlineAlertProps extends Pick<AppTextProps, 'align' | 'color'> {
   message: string;
@@ -9,9 +9,7 @@ interface InlineAlertProps extends Pick<AppTextProps, 'align' | 'color'> {
 
 /** A message beside the control that caused it. Screen readers announce it when it appears. */
 export function InlineAlert({ message, align, color = 'danger' }: InlineAlertProps): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <AppText role="alert" variant="captionStrong" color={color} align={align}>
       {message}

@@ -25,7 +25,12 @@ export function Screen({ children, footer }: ScreenProps): ReactNode {
   };
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
+      style={styles.screen}
+    >
       <View style={[styles.content, safeAreaPadding]}>
         <View style={styles.content}>
           {children}

@@ -1,9 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, MAX_SYSTEM_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SectionLabel } from './SectionLabel';
+import { useAnnouncement } from '@/device/useAnnouncement';
 import { BUTTON_HEIGHT, createThemedStyles, radii, spacing, typography, useColors } from '@/theme';
 
 interface TextFieldProps extends TextInputProps {
@@ -32,6 +33,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && <SectionLabel aria-hidden>{label}</SectionLabel>}
@@ -41,6 +43,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_SYSTEM_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -55,7 +58,7 @@ export function TextField({
         {accessory}
       </View>
       {hasError && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <AppText role="alert" variant="caption" color="danger">
           {error}
         </AppText>
       )}

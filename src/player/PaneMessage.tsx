@@ -28,7 +28,7 @@ export function PaneMessage({
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {graphic}
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText variant="bodyStrong" color="onVideo" align="center">
           {title}
         </AppText>

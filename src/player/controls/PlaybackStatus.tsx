@@ -6,6 +6,7 @@ import { usePlaybackSelector } from '../PlaybackContext';
 import { TurnCountdown } from './TurnCountdown';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { useAnnouncement } from '@/device/useAnnouncement';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, radii, spacing, useIsWideWindow, useIsShortWindow } from '@/theme';
 
@@ -50,6 +51,9 @@ export function PlaybackStatus({ size, style }: PlaybackStatusProps): ReactNode 
     if (!shadowingPhase) return null;
     return isLooping ? 'Looping' : `Repeat ${repeatNumber} of ${repeatCount}`;
   });
+  // An announcement of the listening phase would cover the start of the line.
+  const needsLearner = status === 'speaking' || status === 'autoplayBlocked';
+  useAnnouncement(needsLearner ? STATUS_MESSAGES[status].title : undefined);
   if (!status) return null;
 
   const { icon, title } = STATUS_MESSAGES[status];
@@ -65,13 +69,7 @@ export function PlaybackStatus({ size, style }: PlaybackStatusProps): ReactNode 
           <Icon name={icon} size={iconSize} />
         )}
       </View>
-      <AppText
-        aria-live="polite"
-        variant="sectionTitle"
-        color={color}
-        scale={titleScale}
-        style={styles.title}
-      >
+      <AppText variant="sectionTitle" color={color} scale={titleScale} style={styles.title}>
         {title}
       </AppText>
       {repeatLabel !== null && (

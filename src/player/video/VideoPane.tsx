@@ -9,6 +9,7 @@ import type { VideoFailure } from './videoBridge';
 import type { Lesson } from '@/api/types';
 import type { IconName } from '@/components/Icon';
 import { useIsOnline } from '@/device/connectivity';
+import { useAnnouncement } from '@/device/useAnnouncement';
 import { createThemedStyles } from '@/theme';
 
 const PROBLEM_MESSAGES: Record<VideoFailure | 'offline', { icon: IconName; title: string }> = {
@@ -33,6 +34,7 @@ function PaneContent({ lesson }: { lesson: Lesson }): ReactNode {
   const [shouldAutoplay, setShouldAutoplay] = useState(true);
   const [isListening, setIsListening] = useState(false);
   const problem = isOnline ? failure : 'offline';
+  useAnnouncement(problem ? PROBLEM_MESSAGES[problem].title : undefined);
 
   // A reconnect loads the player again. It can come at any moment, so it makes no sound.
   if (!isOnline && (failure || shouldAutoplay)) {

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Headword } from '../Headword';
 import { splitSyllables } from '../paiboon';
@@ -12,6 +12,7 @@ import { SyllableFeedback } from './SyllableFeedback';
 import { SyllableSlots } from './SyllableSlots';
 import { AppText } from '@/components/AppText';
 import { ScrollCard } from '@/components/ScrollCard';
+import { useAnnouncement } from '@/device/useAnnouncement';
 import { useSetting } from '@/settings/useSetting';
 import { spacing, useIsShortWindow, useIsWideWindow } from '@/theme';
 
@@ -40,9 +41,7 @@ export function QuestionCard({ answer, onClearFrom }: QuestionCardProps): ReactN
     if (hasThaiVoice) void speakThai(spokenThai);
   }, [hasThaiVoice, speakThai, spokenThai]);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(stepDescription);
-  }, [stepDescription]);
+  useAnnouncement(stepDescription);
 
   return (
     <ScrollCard contentContainerStyle={[styles.content, isWideWindow && styles.row]}>

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SectionLabel } from '@/components/SectionLabel';
+import { useAnnouncement } from '@/device/useAnnouncement';
 import { SourceLine } from '@/pronunciation/SourceLine';
 import { durationsMs, spacing } from '@/theme';
 import type { SavedWord } from '@/vocab/savedWord';
@@ -13,9 +14,7 @@ const MAX_HEADLINE_LENGTH = 16;
 const REVEAL_ANIMATION = FadeInDown.duration(durationsMs.transition);
 
 export function CardBack({ word, scale }: { word: SavedWord; scale: number }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(word.meaning);
-  }, [word.meaning]);
+  useAnnouncement(word.meaning);
 
   return (
     <Animated.View entering={REVEAL_ANIMATION} style={styles.back}>
