@@ -18,11 +18,15 @@ export function AccountSection(): ReactNode {
   return (
     <>
       <ListSection title="Account">
+        {account && (
+          <ListRow icon="person-circle-outline" label="Signed in" description={account.email} />
+        )}
         {account ? (
           <ListRow
+            isImmediate
             icon="log-out-outline"
             label="Sign out"
-            description={account.email}
+            description="Also signs out your other devices"
             onPress={() => void signOut()}
           />
         ) : (
