@@ -5,7 +5,7 @@ import { clear, del, get, keys, set } from 'idb-keyval';
 /** Files for the browser preview: IndexedDB for storage, and a download for sharing. */
 export const browserFiles: Files = {
   readText: async (path) => (await get<string>(path)) ?? null,
-  writeText: (path, text) => set(path, text),
+  writeText: (path, chunks) => set(path, [...chunks].join('')),
   deleteFile: (path) => del(path),
   deleteAllFiles: () => clear(),
 
@@ -15,9 +15,9 @@ export const browserFiles: Files = {
     return paths.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   },
 
-  async shareFile({ name, mimeType, text }) {
+  async shareFile({ name, mimeType, chunks }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob([...chunks], { type: mimeType }));
     link.download = name;
     link.click();
   },

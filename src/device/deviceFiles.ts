@@ -1,19 +1,29 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
-import type { Files } from './files';
+import type { Files, TextChunks } from './files';
 
 const DATA_DIRECTORY = 'data';
 const TEMPORARY_DIRECTORY = 'temporary';
 // expo-document-picker copies a picked file into this cache directory.
 const PICKER_DIRECTORY = 'DocumentPicker';
 
-function writeTemporaryFile(name: string, text: string): File {
+async function writeTemporaryFile(name: string, chunks: TextChunks): Promise<File> {
   const file = new File(Paths.cache, TEMPORARY_DIRECTORY, name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(text);
+  const handle = file.open();
+  try {
+    for (const chunk of chunks) {
+      // Writes are synchronous, so the event loop runs between them.
+      if (handle.offset !== 0) await new Promise((resolve) => setTimeout(resolve));
+      handle.writeBytes(new TextEncoder().encode(chunk));
+    }
+  } finally {
+    handle.close();
+  }
   return file;
 }
 
@@ -27,10 +37,11 @@ export const deviceFiles: Files = {
     return file.exists ? file.text() : null;
   },
 
-  async writeText(path, text) {
+  async writeText(path, chunks) {
     const destination = new File(Paths.document, DATA_DIRECTORY, path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await writeTemporaryFile(randomUUID(), text).move(destination, { overwrite: true });
+    const file = await writeTemporaryFile(randomUUID(), chunks);
+    await file.move(destination, { overwrite: true });
   },
 
   async listDirectory(path) {
@@ -42,8 +53,9 @@ export const deviceFiles: Files = {
     deleteIfExists(new File(Paths.document, DATA_DIRECTORY, path));
   },
 
-  async shareFile({ name, mimeType, text }) {
-    await shareAsync(writeTemporaryFile(name, text).uri, { mimeType });
+  async shareFile({ name, mimeType, chunks }) {
+    const file = await writeTemporaryFile(name, chunks);
+    await shareAsync(file.uri, { mimeType });
   },
 
   async pickFile() {
@@ -58,5 +70,6 @@ export const deviceFiles: Files = {
     deleteIfExists(new Directory(Paths.document, DATA_DIRECTORY));
     deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY));
     deleteIfExists(new Directory(Paths.cache, PICKER_DIRECTORY));
+    await Image.clearDiskCache();
   },
 };

@@ -22,7 +22,7 @@ export function useWriteFailureToast(): void {
   const hasFailedWrite = useAppSelector(selectHasFailedWrite);
   const showToast = useShowToast();
   useEffect(() => {
-    if (hasFailedWrite) showToast("Couldn't save your changes. Free up some space on this device.");
+    if (hasFailedWrite) showToast('Couldn’t save your changes. Free up some space on this device.');
   }, [hasFailedWrite, showToast]);
 }
 

@@ -32,10 +32,6 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreServices, UnknownAction>;
 export type AppStartListening = TypedStartListening<RootState, AppDispatch, StoreServices>;
 
-function addEffects(startListening: AppStartListening): void {
-  addVocabEffects(startListening);
-}
-
 export function createAppStore(dependencies: AppDependencies, storage: KeyValueStorage): AppStore {
   const writer = createRetryingWriter((hasFailedWrite) =>
     store.dispatch(writeFailureChanged(hasFailedWrite)),
@@ -50,7 +46,7 @@ export function createAppStore(dependencies: AppDependencies, storage: KeyValueS
   const listener = createListenerMiddleware<RootState, AppDispatch, StoreServices>({
     extra: services,
   });
-  addEffects(listener.startListening);
+  addVocabEffects(listener.startListening);
 
   const store: AppStore = configureStore({
     reducer: createRootReducer({

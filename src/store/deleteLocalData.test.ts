@@ -1,4 +1,5 @@
 import { deleteLocalData } from './deleteLocalData';
+import type { TextChunks } from '@/device/files';
 import { createFakeStorage } from '@/testing/fakeStorage';
 import { flushStorage, launchStore } from '@/testing/launchStore';
 import { createMemoryFiles } from '@/testing/memoryFiles';
@@ -58,9 +59,9 @@ test('a load that was in progress does not bring words back', async () => {
 
 test('a snapshot that was being written is deleted too', async () => {
   const files = createMemoryFiles();
-  async function writeTextSlowly(path: string, text: string) {
+  async function writeTextSlowly(path: string, chunks: TextChunks) {
     await new Promise((resolve) => setTimeout(resolve, 30_000));
-    await files.writeText(path, text);
+    await files.writeText(path, chunks);
   }
   const store = await launchStore(createFakeStorage(WORD_ENTRIES), {
     ...files,

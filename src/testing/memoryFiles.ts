@@ -1,17 +1,22 @@
-import type { Files, SharedTextFile } from '@/device/files';
+import type { Files, TextChunks } from '@/device/files';
+
+export function joinChunks(chunks: TextChunks): string {
+  return [...chunks].join('');
+}
 
 export function createMemoryFiles() {
   const textByPath = new Map<string, string>();
-  const sharedFiles: SharedTextFile[] = [];
+  const sharedFiles: { name: string; text: string }[] = [];
   const files: Files = {
     readText: async (path) => textByPath.get(path) ?? null,
-    writeText: async (path, text) => void textByPath.set(path, text),
+    writeText: async (path, chunks) => void textByPath.set(path, joinChunks(chunks)),
     listDirectory: async (path) =>
       [...textByPath.keys()]
         .filter((filePath) => filePath.startsWith(`${path}/`))
         .map((filePath) => filePath.slice(path.length + 1)),
     deleteFile: async (path) => void textByPath.delete(path),
-    shareFile: async (file) => void sharedFiles.push(file),
+    shareFile: async ({ name, chunks }) =>
+      void sharedFiles.push({ name, text: joinChunks(chunks) }),
     pickFile: async () => null,
     async deleteAllFiles() {
       textByPath.clear();

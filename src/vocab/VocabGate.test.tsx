@@ -28,7 +28,7 @@ test('Retry loads the words after a rejected read', async () => {
 test('the learner can continue without a damaged word', async () => {
   await AsyncStorage.setItem('word:damaged', '{');
   await renderApp({ url, words });
-  expect(screen.getByText(/^1 saved word couldn't be read/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 saved word couldn’t be read/)).toBeOnTheScreen();
 
   await pressControl('Continue without it');
 

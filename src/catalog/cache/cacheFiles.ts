@@ -56,7 +56,7 @@ export function readCachedLemmaIds(files: Files, lessonId: string): Promise<stri
 /** Also deletes the files of the lessons that `lessons` no longer lists. */
 export async function writeCachedCatalog(files: Files, lessons: Lesson[]): Promise<void> {
   await Promise.allSettled([
-    files.writeText(CATALOG_PATH, JSON.stringify(lessons)),
+    files.writeText(CATALOG_PATH, [JSON.stringify(lessons)]),
     deleteUnlistedFiles(files, TRANSCRIPT_DIRECTORY, lessons),
     deleteUnlistedFiles(files, LEMMA_ID_DIRECTORY, lessons),
   ]);
@@ -66,7 +66,7 @@ export async function writeCachedTranscript(files: Files, transcript: Transcript
   const fileName = getFileName(transcript.lessonId);
   const lemmaIds = transcript.lemmas.map((lemma) => lemma.id);
   await Promise.allSettled([
-    files.writeText(`${LEMMA_ID_DIRECTORY}/${fileName}`, JSON.stringify(lemmaIds)),
-    files.writeText(`${TRANSCRIPT_DIRECTORY}/${fileName}`, JSON.stringify(transcript)),
+    files.writeText(`${LEMMA_ID_DIRECTORY}/${fileName}`, [JSON.stringify(lemmaIds)]),
+    files.writeText(`${TRANSCRIPT_DIRECTORY}/${fileName}`, [JSON.stringify(transcript)]),
   ]);
 }

@@ -37,7 +37,7 @@ export class SnapshotRepository {
 
       const previousSnapshot = isComplete ? null : await this.readSnapshot();
       const allWords = mergeWords(words, previousSnapshot?.words ?? []).words;
-      await this.files.writeText(path, await serialiseVocabFile(allWords, now));
+      await this.files.writeText(path, serialiseVocabFile(allWords, now));
       for (const previousPath of previousPaths) await this.files.deleteFile(previousPath);
     });
   }

@@ -13,8 +13,8 @@ import { spacing } from '@/theme';
 
 function describeFailure({ reason, damagedCount, snapshot }: LoadFailure, now: Date): string {
   const problem = {
-    unreadable: "Your saved words couldn't be read.",
-    damaged: `${formatCount(damagedCount, 'saved word')} couldn't be read.`,
+    unreadable: 'Your saved words couldn’t be read.',
+    damaged: `${formatCount(damagedCount, 'saved word')} couldn’t be read.`,
     missing: 'Your saved words are missing.',
   }[reason];
   if (!snapshot) return `${problem}\nNothing has been changed.`;

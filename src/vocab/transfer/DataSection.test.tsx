@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { serialiseVocabFile } from './vocabFile';
 import { advanceTime } from '@/testing/device';
 import { TEST_NOW } from '@/testing/factories';
+import { joinChunks } from '@/testing/memoryFiles';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { buildSavedWord } from '@/testing/wordFactories';
 
@@ -47,7 +48,7 @@ test('a failed export is reported', async () => {
 
   await pressControl('Export vocab');
 
-  expect(screen.getByText(/^Couldn't export your words/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Couldn’t export your words/)).toBeOnTheScreen();
 });
 
 test('Import vocab says what it did', async () => {
@@ -55,7 +56,7 @@ test('Import vocab says what it did', async () => {
   jest.spyOn(dependencies.files, 'pickFile').mockResolvedValue({
     name: 'vocab.json',
     sizeBytes: 800,
-    readText: () => serialiseVocabFile(words, TEST_NOW),
+    readText: async () => joinChunks(serialiseVocabFile(words, TEST_NOW)),
   });
 
   await pressControl('Import vocab');
@@ -99,6 +100,18 @@ test('deleting all data removes the snapshot and exported files', async () => {
   expect(dependencies.files.sharedFiles).toEqual([]);
 });
 
+test('deleting all data removes the cached catalog from Lessons', async () => {
+  const { dependencies } = await renderApp();
+  await screen.findByText('Ordering at a café');
+  await dependencies.connectivity.setOnline(false);
+  await pressControl('Profile');
+
+  await deleteAllData();
+  await pressControl('Lessons');
+
+  expect(await screen.findByText('Connect to the internet to load lessons')).toBeOnTheScreen();
+});
+
 test('deleting all data keeps the cached entitlement', async () => {
   await renderApp({ url, isSubscribed: true, isOnline: false });
   await advanceTime(100);
@@ -115,5 +128,5 @@ test('a failed deletion is reported in the dialog', async () => {
 
   await deleteAllData();
 
-  expect(screen.getByText("Some data couldn't be deleted. Try again.")).toBeOnTheScreen();
+  expect(screen.getByText('Some data couldn’t be deleted. Try again.')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -11,6 +12,7 @@ const CONFIRMATION_WORD = 'DELETE';
 
 export function DeleteDataDialog({ onClose }: { onClose: () => void }): ReactNode {
   const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
   const showToast = useShowToast();
   const [confirmation, setConfirmation] = useState('');
   const [status, setStatus] = useState<'idle' | 'deleting' | 'failed'>('idle');
@@ -19,6 +21,7 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }): ReactNod
     setStatus('deleting');
     try {
       await dispatch(deleteLocalData());
+      void queryClient.resetQueries();
       showToast('All local data deleted');
       onClose();
     } catch {
@@ -40,7 +43,7 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }): ReactNod
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
-        error={status === 'failed' ? "Some data couldn't be deleted. Try again." : undefined}
+        error={status === 'failed' ? 'Some data couldn’t be deleted. Try again.' : undefined}
       />
       <Button
         label="Delete everything"

@@ -11,18 +11,18 @@ import type { AppThunk } from '@/store/createAppStore';
 
 type ExportFormat = 'json' | 'anki';
 
-async function buildExportFile(
+function buildExportFile(
   exportFormat: ExportFormat,
   words: readonly SavedWord[],
   now: Date,
-): Promise<SharedTextFile> {
+): SharedTextFile {
   const date = format(now, 'yyyy-MM-dd');
   if (exportFormat === 'anki') {
-    const text = serialiseAnkiFile(words);
-    return { name: `siang-anki-${date}.txt`, mimeType: 'text/plain', text };
+    const chunks = [serialiseAnkiFile(words)];
+    return { name: `siang-anki-${date}.txt`, mimeType: 'text/plain', chunks };
   }
-  const text = await serialiseVocabFile(words, now);
-  return { name: `siang-vocab-${date}.json`, mimeType: 'application/json', text };
+  const chunks = serialiseVocabFile(words, now);
+  return { name: `siang-vocab-${date}.json`, mimeType: 'application/json', chunks };
 }
 
 /** Opens the share sheet and resolves to null, or resolves to the reason why it did not. */
@@ -34,10 +34,10 @@ export function exportVocab(exportFormat: ExportFormat): AppThunk<Promise<string
     if (words.length === 0) return 'There are no saved words to export yet.';
 
     try {
-      await files.shareFile(await buildExportFile(exportFormat, words, new Date()));
+      await files.shareFile(buildExportFile(exportFormat, words, new Date()));
       return null;
     } catch {
-      return "Couldn't export your words. Check that this device has free space and try again.";
+      return 'Couldn’t export your words. Check that this device has free space and try again.';
     }
   };
 }

@@ -42,7 +42,7 @@ export function importVocab(): AppThunk<Promise<string | null>> {
     try {
       vocabFile = await pickVocabFile(files);
     } catch (error) {
-      const cause = error instanceof VocabFileError ? error.message : "This file couldn't be read.";
+      const cause = error instanceof VocabFileError ? error.message : 'This file couldn’t be read.';
       return `Nothing was imported. ${cause}`;
     }
     if (!vocabFile) return null;

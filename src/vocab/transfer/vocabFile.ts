@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { mapInBatches } from '../batches';
+import { mapInBatches, splitIntoBatches } from '../batches';
 import { type SavedWord, savedWordSchema, timestampSchema, WORD_MIGRATIONS } from '../savedWord';
 import { getCurrentVersion, migrateValue } from '@/store/migrations';
 
@@ -23,18 +23,18 @@ export interface VocabFile {
 /** Its message is written for the learner. */
 export class VocabFileError extends Error {}
 
-/** Returns JSON with one word on each line. */
-export async function serialiseVocabFile(words: readonly SavedWord[], now: Date): Promise<string> {
-  const wordLines = await mapInBatches(words, (word) => JSON.stringify(word));
-  return `{
+/** Yields JSON with one word on each line, one batch of words at a time. */
+export function* serialiseVocabFile(words: readonly SavedWord[], now: Date): Generator<string> {
+  yield `{
 "format": "${FORMAT_NAME}",
 "version": ${getCurrentVersion(WORD_MIGRATIONS)},
 "exportedAt": "${now.toISOString()}",
-"words": [
-${wordLines.join(',\n')}
-]
-}
-`;
+"words": [`;
+  for (const [index, batch] of splitIntoBatches(words).entries()) {
+    const lines = batch.map((word) => `\n${JSON.stringify(word)}`).join(',');
+    yield index === 0 ? lines : `,${lines}`;
+  }
+  yield '\n]\n}\n';
 }
 
 function parseJson(text: string): unknown {

@@ -1,0 +1,13 @@
+import { parseVocabFile, serialiseVocabFile } from './vocabFile';
+import { TEST_NOW } from '@/testing/factories';
+import { joinChunks } from '@/testing/memoryFiles';
+import { buildSavedWord } from '@/testing/wordFactories';
+
+test('a file of several batches is read back with every word', async () => {
+  jest.useRealTimers();
+  const words = Array.from({ length: 401 }, () => buildSavedWord());
+
+  const vocabFile = await parseVocabFile(joinChunks(serialiseVocabFile(words, TEST_NOW)));
+
+  expect(vocabFile.words).toEqual(words);
+});
