@@ -7,7 +7,8 @@ from django.db import transaction
 from authoring.editing.locking import lock_lessons
 from authoring.importing.snapshots import LineSnapshot, load_imported_lines, store_imported_lines
 from authoring.lemma_changes import apply_lemma_changes
-from catalog.models import Lesson, TranscriptLine
+from authoring.lines import store_annotations
+from catalog.models import Lesson
 from catalog.services import record_lesson_changes
 from dictionary.annotation import romanise_tokens, tokenise_line
 from dictionary.importing.storage import DictionaryUpdate
@@ -48,9 +49,7 @@ def link_unknown_words(lesson: Lesson, lexicon: Lexicon) -> None:
             line.romanisation = romanise_tokens(tokens, lexicon)
             changed_lines.append(line)
     if changed_lines:
-        TranscriptLine.objects.bulk_update(
-            changed_lines, ["tokens", "romanisation"], batch_size=500
-        )
+        store_annotations(changed_lines)
         record_lesson_changes(lesson_ids=[lesson.id])
 
 
