@@ -3,6 +3,8 @@ import uuid
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 
+MAX_COVER_WORD_LENGTH = 20
+
 
 class Level(models.TextChoices):
     BEGINNER = "beginner"
@@ -53,7 +55,7 @@ class Lesson(models.Model):
     status = models.CharField(max_length=9, choices=LessonStatus, default=LessonStatus.DRAFT)
     cover = models.ImageField(upload_to="covers/", blank=True)
     cover_word = models.CharField(
-        max_length=20,
+        max_length=MAX_COVER_WORD_LENGTH,
         blank=True,
         help_text="The Thai word on the tile of a lesson without a cover.",
     )

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from django.db import transaction
 
+from authoring.importing.cover_words import choose_cover_word
 from authoring.importing.merging import merge_lines, restore_english
 from authoring.importing.snapshots import (
     LineSnapshot,
@@ -40,6 +41,7 @@ def create_lesson(
     transcript = read_transcript(thai_file, english_file, lexicon)
     lines = annotate_lines(lesson, transcript.lines, lexicon)
     lesson.duration_sec = lesson.duration_sec or transcript.duration_sec
+    lesson.cover_word = lesson.cover_word or choose_cover_word(lines)
     lesson.full_clean()
     lesson.save()
     store_current_lines(lesson, lines)

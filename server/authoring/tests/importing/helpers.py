@@ -7,8 +7,8 @@ def build_file_arguments(thai, english):
     return {"thai_file": build_file("th.srt", thai), "english_file": build_file("en.srt", english)}
 
 
-def import_files(thai, english=None, duration_sec=None):
-    lesson = LessonFactory.build(duration_sec=duration_sec)
+def import_files(thai, english=None, duration_sec=None, **fields):
+    lesson = LessonFactory.build(duration_sec=duration_sec, **fields)
     return create_lesson(lesson=lesson, **build_file_arguments(thai, english)).lesson
 
 
