@@ -5,7 +5,7 @@ import { existsSync } from 'node:fs';
 import { loadEnvironment, PYTHON_PATH } from './environment';
 
 if (!existsSync(PYTHON_PATH)) {
-  console.error('server/.venv does not exist. Run: poetry -C server install');
+  console.error('server/.venv does not exist. Run: poetry -C server install --compile');
   process.exit(1);
 }
 
