@@ -1,11 +1,12 @@
-from collections.abc import Sequence
+import json
+from collections.abc import Iterable
+
+from django.db import connection
 
 from catalog.models import Lesson, TranscriptLine
 from dictionary.annotation import romanise_tokens, tokenise_line
 from dictionary.lexicon import Lexicon
 from dictionary.normalisation import normalise_thai
-
-UPSERT_BATCH_SIZE = 1000
 
 
 def build_line(
@@ -33,13 +34,17 @@ def build_line(
     )
 
 
-def store_annotations(locked_lines: Sequence[TranscriptLine]) -> None:
-    """Writes the tokens and romanisation of stored lines that no other transaction can delete."""
-    # An upsert, because bulk_update spends most of its time building a CASE branch for each row.
-    TranscriptLine.objects.bulk_create(
-        locked_lines,
-        batch_size=UPSERT_BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["tokens", "romanisation"],
-    )
+def store_annotations(lines: Iterable[TranscriptLine]) -> None:
+    """Writes the tokens and romanisation of stored lines."""
+    rows = [
+        {"id": line.id, "tokens": line.tokens, "romanisation": line.romanisation} for line in lines
+    ]
+    # One JSON parameter, because the ORM's bulk methods take longer to build SQL than to run it.
+    query = """
+        UPDATE catalog_transcriptline AS line
+        SET tokens = annotation.tokens, romanisation = annotation.romanisation
+        FROM json_to_recordset(%s) AS annotation (id bigint, tokens jsonb, romanisation text)
+        WHERE line.id = annotation.id
+    """
+    with connection.cursor() as cursor:
+        cursor.execute(query, [json.dumps(rows, ensure_ascii=False)])

@@ -11,7 +11,7 @@ from authoring.admin.base import RevisionCheckedAdmin
 from authoring.admin.lesson_list import LessonChangeList, ProblemFilter
 from authoring.editing.lesson_services import delete_lesson, update_lesson_details
 from authoring.forms.lessons import LessonCreationForm, LessonDetailsForm
-from authoring.importing.services import create_lesson
+from authoring.importing.services import create_lesson_from_transcript
 from authoring.templatetags.authoring import render_problem_badges
 from authoring.views.base import add_warnings, redirect_to_transcript
 from authoring.views.reimport import ReimportView
@@ -71,11 +71,7 @@ class LessonAdmin(RevisionCheckedAdmin):
         if change:
             update_lesson_details(lesson=obj, changed_fields=form.changed_data)
             return
-        result = create_lesson(
-            lesson=obj,
-            thai_file=form.cleaned_data["thai_file"],
-            english_file=form.cleaned_data["english_file"],
-        )
+        result = create_lesson_from_transcript(lesson=obj, transcript=form.transcript)
         add_warnings(request, result.warnings)
 
     def response_add(

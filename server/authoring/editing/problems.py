@@ -5,7 +5,8 @@ from collections.abc import Collection, Iterable
 from uuid import UUID
 
 from django.core.cache import cache
-from django.db.models import F, TextChoices
+from django.db import connection
+from django.db.models import Count, F, TextChoices
 
 from authoring.editing.locking import compute_revision
 from authoring.editing.readings import has_chosen_reading
@@ -37,12 +38,15 @@ def find_token_problem(token: Token, homograph_spellings: Collection[str]) -> Pr
     return None
 
 
+def find_token_problems(
+    tokens: Iterable[Token], homograph_spellings: Collection[str]
+) -> list[Problem]:
+    problems = (find_token_problem(token, homograph_spellings) for token in tokens)
+    return [problem for problem in problems if problem]
+
+
 def find_line_problems(line: TranscriptLine, homograph_spellings: Collection[str]) -> list[Problem]:
-    problems = [
-        problem
-        for token in line.tokens
-        if (problem := find_token_problem(token, homograph_spellings))
-    ]
+    problems = find_token_problems(line.tokens, homograph_spellings)
     return problems if line.english else [*problems, Problem.NO_ENGLISH]
 
 
@@ -52,15 +56,35 @@ def count_lesson_problems(lessons: Iterable[Lesson]) -> dict[UUID, Counter[Probl
     cache_key = f"problem_counts:{compute_revision(sorted(homograph_spellings))}"
     entries: dict[UUID, tuple[int, Counter[Problem]]] = cache.get(cache_key, {})
     versions = {lesson.id: lesson.transcript_version for lesson in lessons}
-    new_counts: dict[UUID, Counter[Problem]] = {
-        lesson_id: Counter()
+    outdated_ids = [
+        lesson_id
         for lesson_id, version in versions.items()
         if lesson_id not in entries or entries[lesson_id][0] != version
-    }
-    lines = TranscriptLine.objects.filter(lesson_id__in=new_counts).order_by()
-    for line in lines.only("lesson_id", "tokens", "english").iterator():
-        new_counts[line.lesson_id].update(find_line_problems(line, homograph_spellings))
-    for lesson_id, counts in new_counts.items():
-        entries[lesson_id] = (versions[lesson_id], counts)
-    cache.set(cache_key, entries, timeout=None)
+    ]
+    if outdated_ids:
+        for lesson_id, counts in query_problem_counts(outdated_ids, homograph_spellings).items():
+            entries[lesson_id] = (versions[lesson_id], counts)
+        cache.set(cache_key, entries, timeout=None)
     return {lesson_id: entries[lesson_id][1] for lesson_id in versions}
+
+
+def query_problem_counts(
+    lesson_ids: list[UUID], homograph_spellings: Collection[str]
+) -> dict[UUID, Counter[Problem]]:
+    counts: dict[UUID, Counter[Problem]] = {lesson_id: Counter() for lesson_id in lesson_ids}
+    # Most tokens have their spelling's only lemma and so no problem. Decoding them all is slow.
+    query = """
+        SELECT lesson_id, json_agg(token)
+        FROM catalog_transcriptline, jsonb_array_elements(tokens) AS token
+        WHERE lesson_id = ANY(%s)
+            AND (token ->> 'lemma_id' IS NULL OR token ->> 'lemma_id' = ANY(%s))
+        GROUP BY lesson_id
+    """
+    with connection.cursor() as cursor:
+        cursor.execute(query, [lesson_ids, list(homograph_spellings)])
+        for lesson_id, tokens in cursor:
+            counts[lesson_id].update(find_token_problems(tokens, homograph_spellings))
+    untranslated_lines = TranscriptLine.objects.filter(lesson_id__in=lesson_ids, english="")
+    for lesson_id, line_count in untranslated_lines.values_list("lesson_id").annotate(Count("id")):
+        counts[lesson_id][Problem.NO_ENGLISH] = line_count
+    return counts

@@ -19,6 +19,8 @@ from dictionary.lexicon import load_lexicon
 
 
 class SubtitleFilesForm(forms.Form):
+    """A valid form has the parsed files in `transcript`."""
+
     thai_file = SubtitleFileField(
         label="Thai subtitles",
         help_text=f"SRT, WebVTT or SBV, up to {MAX_FILE_MB} MB and {MAX_LINE_COUNT:,} lines.",
@@ -33,9 +35,10 @@ class SubtitleFilesForm(forms.Form):
         super().clean()
         if "thai_file" not in self.cleaned_data:
             return
+        thai_file = self.cleaned_data["thai_file"]
+        english_file = self.cleaned_data.get("english_file")
         try:
-            english_file = self.cleaned_data.get("english_file")
-            read_transcript(self.cleaned_data["thai_file"], english_file, load_lexicon())
+            self.transcript = read_transcript(thai_file, english_file, load_lexicon())
         except SubtitleError as error:
             raise ValidationError(str(error), code="invalid_subtitles") from error
 

@@ -17,7 +17,7 @@ from authoring.importing.snapshots import (
 )
 from authoring.lines import build_line
 from authoring.subtitles.reading import SubtitleFile
-from authoring.subtitles.transcript import SubtitleLine, read_transcript
+from authoring.subtitles.transcript import SubtitleLine, SubtitleTranscript, read_transcript
 from catalog.models import Lesson
 from catalog.services import record_lesson_changes
 from dictionary.lexicon import Lexicon, load_lexicon
@@ -29,17 +29,20 @@ class ImportResult:
     warnings: list[str]
 
 
-@transaction.atomic
 def create_lesson(
     *, lesson: Lesson, thai_file: SubtitleFile, english_file: SubtitleFile | None = None
 ) -> ImportResult:
-    """Saves the new `lesson` with its lines. `duration_sec` defaults to the end of the last cue.
+    """Raises SubtitleError for a file and ValidationError for a field of `lesson`."""
+    transcript = read_transcript(thai_file, english_file, load_lexicon())
+    return create_lesson_from_transcript(lesson=lesson, transcript=transcript)
 
-    Raises SubtitleError for a file and ValidationError for a field of `lesson`.
-    """
-    lexicon = load_lexicon()
-    transcript = read_transcript(thai_file, english_file, lexicon)
-    lines = annotate_lines(lesson, transcript.lines, lexicon)
+
+@transaction.atomic
+def create_lesson_from_transcript(
+    *, lesson: Lesson, transcript: SubtitleTranscript
+) -> ImportResult:
+    """Saves the new `lesson` with its lines. `duration_sec` defaults to the end of the last cue."""
+    lines = annotate_lines(lesson, transcript.lines, load_lexicon())
     lesson.duration_sec = lesson.duration_sec or transcript.duration_sec
     lesson.cover_word = lesson.cover_word or choose_cover_word(lines)
     lesson.full_clean()
@@ -49,14 +52,18 @@ def create_lesson(
     return ImportResult(lesson, transcript.warnings)
 
 
-@transaction.atomic
 def reimport_lesson(
     *, lesson: Lesson, thai_file: SubtitleFile, english_file: SubtitleFile | None = None
 ) -> ImportResult:
-    """Applies what changed in the files since the last import. Raises SubtitleError."""
-    lexicon = load_lexicon()
-    transcript = read_transcript(thai_file, english_file, lexicon)
-    incoming = annotate_lines(lesson, transcript.lines, lexicon)
+    """Raises SubtitleError."""
+    transcript = read_transcript(thai_file, english_file, load_lexicon())
+    return reimport_transcript(lesson=lesson, transcript=transcript)
+
+
+@transaction.atomic
+def reimport_transcript(*, lesson: Lesson, transcript: SubtitleTranscript) -> ImportResult:
+    """Applies what changed in `transcript` since the last import."""
+    incoming = annotate_lines(lesson, transcript.lines, load_lexicon())
     stored_lesson = Lesson.objects.select_for_update().get(id=lesson.id)
     base, current = load_imported_lines(lesson), load_current_lines(lesson)
     if not any(line.english for line in incoming):

@@ -43,4 +43,6 @@ def load_imported_lines(lesson: Lesson) -> list[LineSnapshot]:
 
 
 def store_imported_lines(lesson: Lesson, lines: list[LineSnapshot]) -> None:
-    ImportedTranscript(lesson=lesson, lines=[vars(line) for line in lines]).save()
+    ImportedTranscript.objects.update_or_create(
+        lesson=lesson, defaults={"lines": [vars(line) for line in lines]}
+    )

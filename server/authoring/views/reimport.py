@@ -3,7 +3,7 @@ from typing import Any
 from django.http import HttpRequest, HttpResponse
 
 from authoring.forms.lessons import SubtitleFilesForm
-from authoring.importing.services import reimport_lesson
+from authoring.importing.services import reimport_transcript
 from authoring.views.base import LessonView, add_warnings, redirect_to_transcript
 
 TEMPLATE_NAME = "authoring/reimport.html"
@@ -18,7 +18,7 @@ class ReimportView(LessonView):
         if not form.is_valid():
             return self.render_page(TEMPLATE_NAME, {"form": form})
         previous_version = self.lesson.transcript_version
-        result = reimport_lesson(lesson=self.lesson, **form.cleaned_data)
+        result = reimport_transcript(lesson=self.lesson, transcript=form.transcript)
         if result.lesson.transcript_version == previous_version:
             self.report_change("Re-imported the subtitles. No line changed.")
         else:

@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 
 from django.core.files.uploadedfile import SimpleUploadedFile
@@ -15,7 +16,7 @@ def get_lesson_url(lesson, page_name="transcript"):
 
 
 def get_form_revision(client, url):
-    return client.get(url).context["adminform"].form["revision"].value() or ""
+    return "".join(re.findall(r'name="revision" value="(\w+)"', client.get(url).text))
 
 
 def post_operation(client, line, operation, word="", **fields):

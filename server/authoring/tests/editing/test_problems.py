@@ -35,6 +35,17 @@ def test_counts_follow_a_new_transcript_version():
     assert counts == {lesson.id: {"unknown": 2, "untranslated": 1}}
 
 
+def test_counts_add_up_the_lines_of_each_lesson():
+    lessons = LessonFactory.create_batch(2)
+    for lesson in [lessons[0], *lessons]:
+        create_line(lesson, "เขา ขอ ลาเต้ 2", english="")
+
+    assert list(count_lesson_problems(lessons).values()) == [
+        {"unconfirmed": 2, "unknown": 2, "untranslated": 2},
+        {"unconfirmed": 1, "unknown": 1, "untranslated": 1},
+    ]
+
+
 def test_counts_follow_a_new_homograph():
     lesson = create_line(LessonFactory(), "ตา").lesson
     count_lesson_problems([lesson])
