@@ -1,7 +1,9 @@
 """Read queries over lessons and their lines."""
 
+import json
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import connection
@@ -23,6 +25,14 @@ class Transcript:
     transcript_version: int
     lines: list[TranscriptLine]
     lemmas: list[Lemma]
+
+
+class ExampleLine(NamedTuple):
+    lesson_id: UUID
+    lesson_title: str
+    thai: str
+    romanisation: str
+    english: str
 
 
 def get_published_lessons() -> QuerySet[Lesson]:
@@ -89,17 +99,20 @@ def get_lessons_using_lemma(lemma_id: str) -> QuerySet[Lesson]:
     return Lesson.objects.filter(id__in=get_lines_using_lemma(lemma_id).values("lesson_id"))
 
 
-def get_example_lines(lemma_id: str) -> list[TranscriptLine]:
+def get_example_lines(lemma_id: str) -> list[ExampleLine]:
     """Returns distinct translated lines of published lessons, preferring one short sentence."""
-    candidate_lines = (
-        get_lines_using_lemma(lemma_id)
-        .filter(lesson__status=LessonStatus.PUBLISHED)
-        .exclude(english="")
-        .select_related("lesson")
-        .only("thai", "romanisation", "english", "lesson__title")
-        # Without an order, PostgreSQL stops at the limit instead of reading every match.
-        .order_by()[:MAX_EXAMPLE_CANDIDATE_COUNT]
-    )
+    # The ORM takes longer to build this query and its models than PostgreSQL takes to run it.
+    # Without an order, PostgreSQL stops at the limit instead of reading every match.
+    query = """
+        SELECT lesson_id, title, thai, romanisation, english
+        FROM catalog_transcriptline JOIN catalog_lesson ON catalog_lesson.id = lesson_id
+        WHERE tokens @> %s AND english <> '' AND status = %s
+        LIMIT %s
+    """
+    tokens = json.dumps([{"lemma_id": lemma_id}])
+    with connection.cursor() as cursor:
+        cursor.execute(query, [tokens, LessonStatus.PUBLISHED.value, MAX_EXAMPLE_CANDIDATE_COUNT])
+        candidate_lines = [ExampleLine(*row) for row in cursor.fetchall()]
     distinct_lines = list({line.thai: line for line in candidate_lines}.values())
     distinct_lines.sort(key=lambda line: abs(len(line.thai) - PREFERRED_EXAMPLE_LENGTH))
     return distinct_lines[:MAX_EXAMPLE_COUNT]

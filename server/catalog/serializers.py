@@ -2,7 +2,7 @@ from django.db.models import QuerySet
 from rest_framework import serializers
 
 from catalog.models import Lesson, Level, TranscriptLine
-from catalog.selectors import Transcript
+from catalog.selectors import ExampleLine, Transcript
 from dictionary.models import Lemma, Sense, Tone
 from dictionary.tokens import Token
 
@@ -80,9 +80,9 @@ class DictionarySenseSerializer(serializers.Serializer[Sense]):
     meaning = serializers.CharField()
 
 
-class DictionaryExampleSerializer(serializers.Serializer[TranscriptLine]):
+class DictionaryExampleSerializer(serializers.Serializer[ExampleLine]):
     lessonId = serializers.UUIDField(source="lesson_id")
-    lessonTitle = serializers.CharField(source="lesson.title")
+    lessonTitle = serializers.CharField(source="lesson_title")
     thai = serializers.CharField()
     romanisation = serializers.CharField()
     english = serializers.CharField()
