@@ -20,7 +20,8 @@
   <p>
     The app stores your saved words, notes, review history, lesson progress, settings and
     subscription status, a daily backup of your vocabulary, and copies of the lessons that you open.
-    Your phone’s own backup may include them. An export goes only where you send it.
+    If you sign in, it also stores your email address and, in secure storage, a sign-in token. Your
+    phone’s own backup may include this data. An export goes only where you send it.
   </p>
   <p>
     Words are read aloud by your phone’s speech engine, which follows your phone’s settings. The app
@@ -35,8 +36,8 @@
     </li>
     <li>
       <strong>Sign-in codes:</strong> your email address and a scrambled copy of the code, until you
-      use it or shortly after it expires in {{ code_lifetime_minutes }} minutes. Our email provider
-      delivers the code. We send no other email.
+      use it or shortly after it expires in {{ code_lifetime_minutes }} minutes. The email waits
+      in a queue until our email provider takes it for delivery. We send no other email.
     </li>
     <li>
       <strong>Sign-in counts,</strong> to prevent abuse: how many requests came from your email and
@@ -66,7 +67,10 @@
 
   <h2>Removing your data</h2>
   <ul>
-    <li>To clear your phone, choose “Delete all local data” in Profile.</li>
+    <li>
+      To clear your phone and sign out, choose “Delete all local data” in Profile. Your subscription
+      status, cached lesson covers and YouTube’s cookies stay until you uninstall the app.
+    </li>
     <li>
       To clear our server, delete your account in Profile or
       <a href="{% url 'request_deletion' %}">on the web</a>.
