@@ -1,14 +1,16 @@
 import type { Page } from '@playwright/test';
 
+import { createLesson, deleteLesson, logInAsEditor } from './support/admin';
 import { emulateDevice } from './support/captureScreen';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getWordSheet, openLesson, tapWord } from './support/lesson';
 
-const TITLE = 'A cold night';
-// The segmenter reads น้ำแข็ง as "ice". In the second line it is น้ำ "water" and แข็ง "hard".
-const THAI_LINES = ['เมื่อคืนหนาวมาก', 'หนาวจนน้ำแข็ง'];
-const ENGLISH_LINES = ['It was very cold last night.', 'So cold that the water froze.'];
+const LESSON = {
+  title: 'A cold night',
+  // The segmenter reads น้ำแข็ง as "ice". In the second line it is น้ำ "water" and แข็ง "hard".
+  thaiLines: ['เมื่อคืนหนาวมาก', 'หนาวจนน้ำแข็ง'],
+  englishLines: ['It was very cold last night.', 'So cold that the water froze.'],
+};
 
 const STUB_PLAYER_API = `
   class Player {
@@ -22,33 +24,6 @@ const STUB_PLAYER_API = `
   window.YT = { Player, PlayerState: { PLAYING: 1 } };
   onYouTubeIframeAPIReady();
 `;
-
-function buildSrtFile(name: string, lines: string[]) {
-  const cues = lines.map(
-    (text, index) => `${index + 1}\n00:00:${index}1,000 --> 00:00:${index}4,000\n${text}\n`,
-  );
-  return { name, mimeType: 'application/x-subrip', buffer: Buffer.from(cues.join('\n')) };
-}
-
-async function logInAsEditor(page: Page) {
-  await page.goto(`${API_URL}/admin/`);
-  await page.getByLabel('Username').fill('editor');
-  await page.getByLabel('Password').fill('siang-editor');
-  await page.getByRole('button', { name: 'Log in' }).click();
-}
-
-async function createLesson(page: Page) {
-  await page.getByRole('link', { name: 'Create a lesson' }).click();
-  await page.getByLabel('YouTube link').fill('https://youtu.be/testvideo01');
-  await page.getByLabel('Thai subtitles').setInputFiles(buildSrtFile('th.srt', THAI_LINES));
-  await page.getByLabel('English subtitles').setInputFiles(buildSrtFile('en.srt', ENGLISH_LINES));
-  await page.getByRole('textbox', { name: 'Title' }).fill(TITLE);
-  await page.getByLabel('Topic').fill('Weather');
-  await page.getByLabel('Level').selectOption('Beginner');
-  await page.getByLabel('Free preview').check();
-  await page.getByRole('button', { name: 'Create lesson' }).click();
-  await page.waitForURL('**/transcript/');
-}
 
 async function correctWordSplit(page: Page) {
   await page.getByRole('link', { name: /^น้ำแข็ง/ }).click();
@@ -66,18 +41,13 @@ test.use({ viewport: { width: 1440, height: 900 } });
 let transcriptUrl: string;
 
 test.beforeEach(async ({ page }) => {
-  await page.route('https://www.youtube.com/**', (route) => route.abort());
   await logInAsEditor(page);
-  await createLesson(page);
-  transcriptUrl = page.url();
+  transcriptUrl = await createLesson(page, LESSON);
 });
 
 // Other tests share the catalog.
 test.afterEach(async ({ context }) => {
-  const page = await context.newPage();
-  await page.goto(new URL('../delete/', transcriptUrl).href);
-  await page.getByRole('button', { name: 'Yes, I’m sure' }).click();
-  await expect(page.getByText('was deleted successfully')).toBeVisible();
+  await deleteLesson(await context.newPage(), transcriptUrl);
 });
 
 test('a learner taps a word whose split the editor corrected before publishing', async ({
@@ -88,7 +58,7 @@ test('a learner taps a word whose split the editor corrected before publishing',
   await expect(page.getByRole('button', { name: 'Withdraw' })).toBeVisible();
 
   await emulateDevice(page, 'phone');
-  await openLesson(page, TITLE);
+  await openLesson(page, LESSON.title);
   await tapWord(page, 2, 'แข็ง');
 
   await expect(getWordSheet(page)).toContainText('kɛ̌ng');
@@ -117,6 +87,16 @@ test('an edit from a stale tab is refused and keeps the typed text', async ({ pa
 
   await expect(page.getByRole('alert')).toContainText('This line was changed elsewhere');
   await expect(page.getByRole('textbox', { name: 'English' })).toHaveValue('The water froze.');
+});
+
+test('a rejected form in the word panel stays open with its error', async ({ page }) => {
+  await page.getByRole('link', { name: /^น้ำแข็ง/ }).click();
+  await page.getByText('Mark as a name').click();
+  await page.getByRole('textbox', { name: 'Pronunciation' }).fill('123');
+
+  await page.getByRole('button', { name: 'Confirm for this line' }).click();
+
+  await expect(page.locator('form[data-rejected]')).toBeVisible();
 });
 
 test('the editor is asked before typed text is discarded', async ({ page }) => {

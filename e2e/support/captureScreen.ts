@@ -25,6 +25,7 @@ export const DEVICES = {
   phoneLandscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
   smallLandscape: { width: 568, height: 320, insets: {} },
   splitScreen: { width: 320, height: 400, insets: { top: 24 } },
+  desktop: { width: 1440, height: 900, insets: {} },
 };
 
 export type DeviceName = keyof typeof DEVICES;

@@ -32,12 +32,12 @@ UNFOLD = {
     "SITE_HEADER": "Siang",
     "SITE_SUBHEADER": "Lesson editor",
     "SITE_URL": None,
-    "SITE_ICON": lambda request: static("authoring/icon.svg"),
+    "SITE_ICON": lambda request: static("pages/icon.svg"),
     "SITE_FAVICONS": [
         {
             "rel": "icon",
             "type": "image/svg+xml",
-            "href": lambda request: static("authoring/icon.svg"),
+            "href": lambda request: static("pages/icon.svg"),
         }
     ],
     "LOGIN": {
@@ -46,6 +46,7 @@ UNFOLD = {
     },
     "DASHBOARD_CALLBACK": "authoring.views.overview.add_overview_context",
     "STYLES": [
+        lambda request: static("pages/colors.css"),
         lambda request: static("authoring/theme.css"),
         lambda request: static("authoring/components.css"),
     ],

@@ -170,7 +170,23 @@
 .meaning-row {
   display: grid;
   gap: 8px;
-  grid-template-columns: minmax(0, 1fr) 140px auto;
+  grid-template-columns: minmax(0, 1fr) 150px auto;
+}
+
+.select-field {
+  align-items: center;
+  display: flex;
+  position: relative;
+
+  select {
+    appearance: none;
+  }
+
+  .material-symbols-outlined {
+    pointer-events: none;
+    position: absolute;
+    right: 12px;
+  }
 }
 
 .romanisation-widget,

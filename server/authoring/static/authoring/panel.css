@@ -73,3 +73,7 @@
     top: 0;
   }
 }
+
+.workspace:has(#player-error:not([hidden])) [data-time-field] {
+  display: none;
+}

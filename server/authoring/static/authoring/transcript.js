@@ -34,6 +34,8 @@ workspace.addEventListener('htmx:beforeSwap', ({ detail }) => {
   detail.shouldSwap &&= !isRedirected;
   conflictError.hidden = detail.xhr.status !== HTTP_CONFLICT;
   requestError.hidden = detail.shouldSwap || detail.xhr.status === HTTP_CONFLICT;
+  // htmx inserts before it removes, and a browser closes a second open section of the same name.
+  workspace.querySelector('.panel-section[open]')?.removeAttribute('name');
 });
 
 workspace.addEventListener('htmx:sendError', () => {

@@ -15,7 +15,9 @@ button {
 }
 
 input {
-  border: 1px solid var(--text-muted);
+  /* Two declarations, so that a browser without light-dark() still draws the border. */
+  border: 1px solid;
+  border-color: var(--text-muted);
   background: var(--background);
   color: var(--text);
 }

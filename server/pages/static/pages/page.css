@@ -1,30 +1,5 @@
 :root {
   color-scheme: light dark;
-  --background: #fafafa;
-  --surface: #ffffff;
-  --tint: #eaf0f7;
-  --border: #e5e7eb;
-  --text: #102a43;
-  --text-secondary: #486581;
-  --text-muted: #5f6c7b;
-  --primary: #17324d;
-  --on-primary: #ffffff;
-  --danger: #a8423e;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #0b1622;
-    --surface: #142334;
-    --tint: #1e3550;
-    --border: #25384d;
-    --text: #f0f4f8;
-    --text-secondary: #b4c5d6;
-    --text-muted: #93a5b8;
-    --primary: #dce8f5;
-    --on-primary: #102a43;
-    --danger: #f0a19c;
-  }
 }
 
 * {

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{% block title %}{% endblock %} · Siang</title>
     <link rel="icon" href="{% static 'pages/icon.svg' %}">
+    <link rel="stylesheet" href="{% static 'pages/colors.css' %}">
     <link rel="stylesheet" href="{% static 'pages/page.css' %}">
     <link rel="stylesheet" href="{% static 'pages/form.css' %}">
   </head>
