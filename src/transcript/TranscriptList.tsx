@@ -18,10 +18,6 @@ interface TranscriptListProps extends Pick<LineWordsProps, 'lemmasById' | 'scale
   footer: ReactElement;
 }
 
-function getLineKey(line: TranscriptLine): string {
-  return String(line.index);
-}
-
 export function TranscriptList({
   lines,
   lemmasById,
@@ -46,7 +42,7 @@ export function TranscriptList({
         {...listProps}
         testID="transcript"
         data={lines}
-        keyExtractor={getLineKey}
+
         renderItem={isPositioned ? renderLine : () => <SkeletonRow />}
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}

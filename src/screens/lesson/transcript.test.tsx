@@ -144,6 +144,17 @@ describe('following playback', () => {
     expect(scrollTo).toHaveBeenLastCalledWith(LINE_5_POSITION);
   });
 
+  test('a drag does not switch the native scroll anchoring', async () => {
+    const getAnchoring = () =>
+      screen.getByTestId('transcript').props.maintainVisibleContentPosition;
+    await renderLongLesson();
+    const anchoringBeforeDrag = getAnchoring();
+
+    dragTranscript(3000);
+
+    expect(getAnchoring()).toEqual(anchoringBeforeDrag);
+  });
+
   test('the list never scrolls during a drag', async () => {
     await renderLongLesson();
 

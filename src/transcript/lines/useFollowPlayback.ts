@@ -29,6 +29,11 @@ interface PlaybackFollower {
   listProps: Partial<FlashListProps<TranscriptLine>> & { ref: RefObject<LineList | null> };
 }
 
+/** Equal to FlashList's default key, so that rows keep their views when it starts to apply. */
+function getLineKey(line: TranscriptLine): string {
+  return String(line.index);
+}
+
 /**
  * Keeps the current line in view until the learner scrolls. It follows again after a seek, after
  * `returnToCurrentLine`, or once the list has been idle with the current line in view.
@@ -99,8 +104,9 @@ export function useFollowPlayback(): PlaybackFollower {
     returnToCurrentLine: () => setReturnCount(returnCount + 1),
     listProps: {
       ref: listRef,
-      // The list's own offset correction would compete with scrollToCurrentLine.
-      maintainVisibleContentPosition: { disabled: isFollowing },
+      // With a keyExtractor the list corrects its offset, which competes with scrollToCurrentLine.
+      // Toggling maintainVisibleContentPosition instead makes iOS jump to a stale anchor view.
+      keyExtractor: isFollowing ? undefined : getLineKey,
       scrollEventThrottle: 16,
       onCommitLayoutEffect: scrollToCurrentLine,
       onScroll: handleScroll,
