@@ -2,13 +2,14 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, type Ref, useEffect, useMemo } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, type Ref, useMemo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { ToastOutlet } from './Toast';
+import { useAnnouncement } from '@/device/useAnnouncement';
 import { useBackHandler } from '@/device/useBackHandler';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
 
@@ -46,7 +47,7 @@ export function PaneSheet({
   const height = Math.min(maxHeight, paneHeight - spacing.sm) + bottomInset;
   const snapPoints = useMemo(() => [height], [height]);
   useBackHandler(true, onClose);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+  useAnnouncement(label);
 
   return (
     <Animated.View
@@ -75,6 +76,8 @@ export function PaneSheet({
         <View
           role="dialog"
           aria-label={label}
+          // A flattened View has no native view to receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.fill, { paddingBottom: bottomInset }]}
         >

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime, setAppState } from '@/testing/device';
 import { renderLesson } from '@/testing/lesson';
@@ -55,6 +56,14 @@ test('"Your turn" shows the repeat count and counts down', async () => {
   expect(screen.getByText('Your turn')).toBeOnTheScreen();
   expect(screen.getByText('Repeat 1 of 2')).toBeOnTheScreen();
   expect(screen.getByRole('timer', { name: '3 seconds left' })).toBeOnTheScreen();
+});
+
+test('screen readers announce "Your turn"', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await renderFirstTurn();
+
+  expect(announce).toHaveBeenLastCalledWith('Your turn');
 });
 
 test('the screen stays awake during the turn, although the video is paused', async () => {

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { formatCount } from '@/components/formatCount';
 import { IconTile } from '@/components/IconTile';
+import { useAnnouncement } from '@/device/useAnnouncement';
 import { usePlayback, usePlaybackSelector } from '@/player/PlaybackContext';
 import { spacing } from '@/theme';
 import { useTranscriptSelector } from '@/transcript/TranscriptStore';
@@ -25,6 +26,8 @@ export function LessonEnd(): ReactNode {
   const lemmaIds = useTranscriptSelector((state) => state.savedLemmaIds);
   const nextPart = findNextPart(lesson, lessons);
   const hasSavedWords = lemmaIds.length > 0;
+  const title = hasEnded ? 'Lesson complete' : 'End of the lesson';
+  useAnnouncement(hasEnded ? title : undefined);
 
   return (
     <View style={styles.footer}>
@@ -32,8 +35,8 @@ export function LessonEnd(): ReactNode {
         <View style={styles.summary}>
           <IconTile icon={hasEnded ? 'checkmark-circle' : 'flag-outline'} />
           <View style={styles.text}>
-            <AppText role="heading" aria-live="polite" variant="sectionTitle">
-              {hasEnded ? 'Lesson complete' : 'End of the lesson'}
+            <AppText role="heading" variant="sectionTitle">
+              {title}
             </AppText>
             <AppText variant="caption" color="textSecondary">
               {nextPart

@@ -38,7 +38,8 @@ export function StudyPane(): ReactNode {
 
   return (
     <>
-      <View aria-hidden={isSheetOpen} style={styles.fill}>
+      {/* Without collapsable, each change of aria-hidden would reparent the native list. */}
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.fill}>
         {isUnfolded && <TabletopHint isTabletop={isTabletop} />}
         <View style={styles.row}>
           <View style={styles.fill}>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { DictionaryDetails } from './DictionaryDetails';
 import type { DictionaryEntry } from '@/api/types';
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { InlineAlert } from '@/components/InlineAlert';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/theme';
 
@@ -28,9 +28,7 @@ export function DictionaryResult({ query, scale }: DictionaryResultProps): React
   return (
     <View style={styles.note}>
       <Icon name="cloud-offline-outline" size={18} color="textMuted" />
-      <AppText role="alert" aria-live="polite" color="textMuted">
-        Unavailable offline
-      </AppText>
+      <InlineAlert message="Unavailable offline" color="textMuted" />
     </View>
   );
 }
