@@ -89,7 +89,9 @@ class DictionaryViewSet(ViewSet):
             "examples": selectors.get_example_lines(lemma.id),
             "credit": entries.get_credit(lemma),
         }
-        return Response(DictionaryEntrySerializer(entry).data)
+        # A phone's HTTP cache would keep each looked-up word after "Delete all local data".
+        headers = {"Cache-Control": "no-store"}
+        return Response(DictionaryEntrySerializer(entry).data, headers=headers)
 
 
 @require_safe

@@ -79,3 +79,11 @@ def test_missing_lemma_id_is_named_in_the_error(client):
         "code": "invalid_request",
         "message": "lemmaId: This field is required.",
     }
+
+
+def test_entry_is_not_stored_by_http_caches(client):
+    LemmaFactory()
+
+    response = client.get("/dictionary", {"lemmaId": "กาแฟ"})
+
+    assert response["Cache-Control"] == "no-store"

@@ -69,7 +69,7 @@
   <ul>
     <li>
       To clear your phone and sign out, choose “Delete all local data” in Profile. Your subscription
-      status, cached lesson covers and YouTube’s cookies stay until you uninstall the app.
+      status, the phone’s web cache and YouTube’s cookies stay until you uninstall the app.
     </li>
     <li>
       To clear our server, delete your account in Profile or
