@@ -65,6 +65,8 @@ module.exports = defineConfig([
     files: ['index.tsx', 'src/**'],
     ignores: ['**/*.test.*', 'src/testing/**'],
     rules: {
+      // Metro bundles all that a package's index exports.
+      'no-restricted-imports': ['error', 'date-fns', '@expo/vector-icons'],
       'import/no-restricted-paths': [
         'error',
         {

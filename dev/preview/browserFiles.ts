@@ -24,6 +24,6 @@ export const browserFiles: Files = {
 
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
   },
 };

@@ -9,7 +9,7 @@ type ErrorBody = Record<keyof ApiError, string>;
 const errorBodySchema: z.ZodType<ErrorBody> = z.object({ code: z.string(), message: z.string() });
 
 /** Returns undefined unless the API itself replied, which a status code alone does not show. */
-export function parseApiError(error: unknown): ErrorBody | undefined {
+function parseApiError(error: unknown): ErrorBody | undefined {
   return isAxiosError(error) ? errorBodySchema.safeParse(error.response?.data).data : undefined;
 }
 

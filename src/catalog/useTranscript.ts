@@ -12,7 +12,7 @@ import { useDependencies } from '@/dependencies';
 /** After this, an outdated cached transcript is shown, and the download only updates the cache. */
 const UPDATE_TIMEOUT_MS = 1500;
 
-export type TranscriptState =
+type TranscriptState =
   | { status: 'loading' }
   | { status: 'ready'; transcript: Transcript }
   | { status: 'withdrawn' }

@@ -63,7 +63,7 @@ export const deviceFiles: Files = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+    return { sizeBytes: file.size, readText: () => file.text() };
   },
 
   async deleteAllFiles() {

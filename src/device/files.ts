@@ -7,8 +7,7 @@ export interface SharedTextFile {
   chunks: TextChunks;
 }
 
-export interface PickedFile {
-  name: string;
+interface PickedFile {
   sizeBytes: number;
   readText: () => Promise<string>;
 }

@@ -8,7 +8,7 @@ const TONES_BY_MARK: Record<string, Tone> = {
 };
 const TONE_MARK_PATTERN = new RegExp(Object.keys(TONES_BY_MARK).join('|'), 'g');
 
-export interface Syllable {
+interface Syllable {
   text: string;
   tone: Tone;
   /** The hyphen or space after the syllable; empty after the last one. */

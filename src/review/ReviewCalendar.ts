@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { SavedWord } from '@/vocab/savedWord';
 import type { WordsByLemmaId } from '@/vocab/vocabSlice';
 
-export interface DayCounts {
+interface DayCounts {
   /** Grades given on the day. */
   reviewCount: number;
   /** Cards that fell due on the day and have been graded. */

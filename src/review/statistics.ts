@@ -2,7 +2,7 @@ import { type CountsByDay, getLocalDay } from './ReviewCalendar';
 
 const FORECAST_DAY_COUNT = 7;
 
-export interface Statistics {
+interface Statistics {
   reviewedTodayCount: number;
   streakDays: number;
   /** The cards due on each day from today. Today's count includes overdue cards. */

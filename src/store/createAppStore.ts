@@ -19,7 +19,7 @@ import { SnapshotRepository } from '@/vocab/storage/SnapshotRepository';
 import { WordRepository } from '@/vocab/storage/WordRepository';
 
 /** The extra argument of thunks and effects. */
-export interface StoreServices extends AppDependencies {
+interface StoreServices extends AppDependencies {
   snapshotRepository: SnapshotRepository;
   storage: KeyValueStorage;
   wordRepository: WordRepository;

@@ -20,7 +20,7 @@ export interface Billing {
 }
 
 /** `unavailable` means that this build or device cannot make purchases. */
-export type BillingErrorCode = 'cancelled' | 'refused' | 'unavailable';
+type BillingErrorCode = 'cancelled' | 'refused' | 'unavailable';
 
 export class BillingError extends Error {
   readonly code: BillingErrorCode;

@@ -4,7 +4,7 @@ import AxiosMockAdapter from 'axios-mock-adapter';
 import { buildTranscript } from './factories';
 import type { Lesson, Transcript } from '@/api/types';
 
-export interface FakeServer {
+interface FakeServer {
   /** Add or replace handlers here. `http.history` lists the requests. */
   http: AxiosMockAdapter;
   lessons: Lesson[];

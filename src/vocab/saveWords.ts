@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { wordsSaved } from './actions';
+import { listSenses } from './listSenses';
 import type { SavedWord } from './savedWord';
 import { selectIsLemmaSaved } from './selectors';
 import { waitForVocabLoad } from './storage/loadVocab';
@@ -22,10 +23,7 @@ export interface SaveResult {
 }
 
 function createSavedWord({ lemma, token, line }: WordSource, now: Date): SavedWord {
-  const senses = lemma.meanings.map((meaning, index) => ({
-    pos: lemma.meaningPos[index] ?? lemma.pos,
-    meaning,
-  }));
+  const senses = listSenses(lemma);
   const { meaning, pos } = senses[token.meaningIndex] ?? senses[0] ?? { ...lemma, meaning: '' };
   return {
     id: randomUUID(),

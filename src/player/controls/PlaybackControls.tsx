@@ -12,7 +12,7 @@ import {
   useIsShortWindow,
 } from '@/theme';
 
-export const DOCK_WIDTH = 68;
+const DOCK_WIDTH = 68;
 const DOCK_HEIGHT = 400;
 
 const ROW_ORDER: ControlName[] = ['replay', 'loop', 'previous', 'play', 'next', 'slow', 'more'];

@@ -11,7 +11,7 @@ import type {
   TimerEvent,
 } from './types';
 
-export interface PlaybackEngine {
+interface PlaybackEngine {
   kind: EngineKind;
   runCommand: (command: EngineCommand) => void;
 }

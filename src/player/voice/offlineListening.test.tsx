@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import { advanceTime } from '@/testing/device';
 import { buildLesson, TEST_NOW } from '@/testing/factories';

@@ -1,4 +1,4 @@
-import { intervalToDuration } from 'date-fns';
+import { intervalToDuration } from 'date-fns/intervalToDuration';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

@@ -6,7 +6,7 @@ const STRAIGHT_QUOTE_PATTERN = /^["']$/;
 const THAI_CONSONANT_PATTERN = /[ก-ฮ]/;
 
 /** A word with the marks that must stay on its row, or a run of text that is not a word. */
-export interface TokenGroup {
+interface TokenGroup {
   text: string;
   /** Undefined for numbers, symbols and foreign words that the dictionary lacks. */
   word: Token | undefined;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { groupSensesByPos, type Sense } from './senses';
+import { groupSensesByPos } from './senses';
 import { AppText } from '@/components/AppText';
+import type { Sense } from '@/vocab/listSenses';
 
 interface SenseListProps {
   senses: Sense[];

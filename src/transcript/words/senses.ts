@@ -1,13 +1,9 @@
-import type { DictionaryEntry, Lemma } from '@/api/types';
-
-export type Sense = DictionaryEntry['senses'][number];
+import type { Lemma } from '@/api/types';
+import { listSenses, type Sense } from '@/vocab/listSenses';
 
 /** The lemma's senses, with the one at `meaningIndex` first. */
 export function orderSenses(lemma: Lemma, meaningIndex: number): Sense[] {
-  const senses = lemma.meanings.map((meaning, index) => ({
-    meaning,
-    pos: lemma.meaningPos[index] ?? lemma.pos,
-  }));
+  const senses = listSenses(lemma);
   const fittingSenses = senses.splice(meaningIndex, 1);
   return [...fittingSenses, ...senses];
 }

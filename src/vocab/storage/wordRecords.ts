@@ -19,7 +19,7 @@ const storedValueSchema = z.object({
 });
 
 /** A word with the storage keys that hold it. */
-export interface WordRecord {
+interface WordRecord {
   word: SavedWord;
   wordKey: string;
   logPageKeys: string[];

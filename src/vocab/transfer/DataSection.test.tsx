@@ -54,7 +54,6 @@ test('a failed export is reported', async () => {
 test('Import vocab says what it did', async () => {
   const { dependencies } = await renderApp({ url });
   jest.spyOn(dependencies.files, 'pickFile').mockResolvedValue({
-    name: 'vocab.json',
     sizeBytes: 800,
     readText: async () => joinChunks(serialiseVocabFile(words, TEST_NOW)),
   });

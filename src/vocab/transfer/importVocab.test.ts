@@ -55,7 +55,6 @@ async function launchDevice(words: SavedWord[]) {
     },
     importFile(fileText: string, sizeBytes = fileText.length) {
       files.pickFile = async () => ({
-        name: 'vocab.json',
         sizeBytes,
         readText: async () => fileText,
       });
