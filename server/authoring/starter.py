@@ -11,11 +11,13 @@ from django.db import transaction
 
 from authoring.covers import save_cover
 from authoring.importing.services import ImportResult, create_lesson
+from authoring.lines import store_annotations
 from authoring.subtitles.reading import load_subtitle_file
 from catalog.models import Lesson, Series, TranscriptLine
 from dictionary.annotation import romanise_tokens, tokenise_line
 from dictionary.lexicon import load_lexicon
 from dictionary.models import Lemma
+from dictionary.paiboon import normalise_romanisation
 
 LESSON_ID_NAMESPACE = UUID("6f0c2f0e-3b0d-4c57-9a55-0d6b1f6c8e21")
 CREATOR_NAME = "Siang (model-written script)"
@@ -38,7 +40,8 @@ class LessonManifest(TypedDict):
     part: NotRequired[int]
     free_preview: bool
     cover_word: str
-    names: list[str]
+    # The romanisation of each name, by its Thai spelling.
+    names: dict[str, str]
     meanings: NotRequired[list[MeaningChoice]]
 
 
@@ -104,13 +107,16 @@ def apply_word_choices(lesson: Lesson, manifest: LessonManifest) -> list[Meaning
     lines = list(lesson.lines.all())
     for line in lines:
         line.tokens = tokenise_line(line.thai, lexicon, manifest["names"])
+        for token in line.tokens:
+            if token["is_name"]:
+                token["romanisation"] = normalise_romanisation(manifest["names"][token["text"]])
     unmatched_choices = []
     for choice in manifest.get("meanings", []):
         if apply_meaning_choice(lines, choice) == 0:
             unmatched_choices.append(choice)
     for line in lines:
         line.romanisation = romanise_tokens(line.tokens, lexicon)
-    TranscriptLine.objects.bulk_update(lines, ["tokens", "romanisation"])
+    store_annotations(lines)
     return unmatched_choices
 
 

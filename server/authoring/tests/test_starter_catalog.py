@@ -8,6 +8,7 @@ from django.db import transaction
 from django.test import override_settings
 from PIL import Image
 
+from authoring.editing.problems import find_line_problems
 from authoring.starter import list_starter_directories, load_starter_lessons
 from catalog.models import TranscriptLine
 from dictionary.importing.core import load_core_dictionary
@@ -75,6 +76,18 @@ def test_every_thai_word_has_a_lemma_or_is_a_name(catalog):
     ]
 
     assert unknown_words == []
+
+
+def test_no_line_needs_an_editors_attention(catalog):
+    homographs = {lemma.thai for lemma in catalog.lemmas.values() if lemma.id != lemma.thai}
+
+    assert [line.thai for line in catalog.lines if find_line_problems(line, homographs)] == []
+
+
+def test_name_is_romanised(catalog):
+    [line] = [line for line in catalog.lines if "พลอย" in line.thai]
+
+    assert line.romanisation.endswith("plɔɔi kâ")
 
 
 @pytest.mark.parametrize(

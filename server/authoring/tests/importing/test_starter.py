@@ -17,7 +17,7 @@ series = "Drinks"
 part = 1
 free_preview = true
 cover_word = "ชา"
-names = ["มาลี"]
+names = { "มาลี" = "maa-lii" }
 
 [[meanings]]
 word = "เย็น"
