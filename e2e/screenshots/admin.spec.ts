@@ -51,6 +51,7 @@ test('Admin lists and forms', async ({ page }) => {
     'dictionary-no-results': 'dictionary/lemma/?q=zzzz',
     lemma: 'dictionary/lemma/เย็น/change/',
     users: 'auth/user/',
+    'groups-empty': 'auth/group/',
   });
 });
 

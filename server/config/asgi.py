@@ -18,7 +18,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 http_application = WSGIMiddleware(
     cast(WSGIApp, get_wsgi_application()),
     workers=HTTP_THREAD_COUNT,
-    # Unbounded, because a full queue would block its thread for ever once the client is gone.
+    # Unbounded, because a full queue would block its thread for ever after a disconnect.
     send_queue_size=0,
 )
 

@@ -56,6 +56,7 @@ ASGI_APPLICATION = "config.asgi.application"
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "DIRS": [BASE_DIR / "authoring/template_overrides"],
         "APP_DIRS": True,
         "OPTIONS": {
             "context_processors": [

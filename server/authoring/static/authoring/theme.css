@@ -17,7 +17,7 @@
 }
 
 body {
-  --color-green-500: var(--color-primary-600);
+  --color-green-500: var(--success);
   --color-red-600: #a8423e;
   --font-sans: Inter, var(--font-thai), sans-serif;
 }

@@ -79,6 +79,10 @@ def test_a_lesson_is_listed_with_its_problem_counts(admin_client, lesson, url):
     assertContains(admin_client.get(url), "2 unknown words")
 
 
+def test_an_empty_lesson_list_offers_to_add_one(admin_client):
+    assertContains(admin_client.get(LESSON_LIST_URL), "Add the first one")
+
+
 def test_the_overview_flags_a_removed_video(admin_client):
     LessonFactory(video_status="removed")
 
