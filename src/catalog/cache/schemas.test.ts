@@ -21,3 +21,9 @@ test('a lesson of an unknown level is omitted and the others remain', () => {
 test('a lesson ID that is not a plain file name is rejected', () => {
   expect(catalogSchema.safeParse([buildLesson({ id: '../cafe' })]).success).toBe(false);
 });
+
+test('a transcript with no lines is invalid', () => {
+  const transcript = { ...buildTranscript(), lines: [] };
+
+  expect(transcriptSchema.safeParse(transcript).success).toBe(false);
+});

@@ -66,7 +66,8 @@ const lemmaSchema: z.ZodType<Lemma> = z.object({
 export const transcriptSchema: z.ZodType<Transcript> = z.object({
   lessonId: lessonIdSchema,
   transcriptVersion: z.number(),
-  lines: z.array(lineSchema),
+  // Playback requires a current line.
+  lines: z.array(lineSchema).min(1),
   lemmas: z.array(lemmaSchema),
 });
 
