@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -25,7 +25,7 @@ export function EmptyState({ icon, message, children }: EmptyStateProps): ReactN
       <AppText color="textSecondary" align="center" scale={1.12} style={styles.message}>
         {message}
       </AppText>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </ScrollView>
   );
 }
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   message: { maxWidth: 320 },
+  actions: { minWidth: 200, gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -14,6 +14,8 @@ import { useBackHandler } from '@/device/useBackHandler';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
 
 const ANIMATION_CONFIG = { duration: durationsMs.transition };
+// In a shorter pane the header scrolls away, because little else would fit below it.
+const MIN_PANE_HEIGHT_FOR_PINNED_HEADER = 240;
 
 interface PaneSheetProps {
   /** Names the sheet for screen readers. */
@@ -49,6 +51,14 @@ export function PaneSheet({
   useBackHandler(true, onClose);
   useAnnouncement(label);
 
+  const isHeaderPinned = paneHeight >= MIN_PANE_HEIGHT_FOR_PINNED_HEADER;
+  const headerRow = (
+    <View style={styles.header}>
+      {header}
+      <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+    </View>
+  );
+
   return (
     <Animated.View
       entering={FadeIn.duration(durationsMs.press)}
@@ -82,12 +92,10 @@ export function PaneSheet({
           style={[styles.fill, { paddingBottom: bottomInset }]}
         >
           <View style={styles.handle} />
+          {isHeaderPinned && <View style={styles.pinnedHeader}>{headerRow}</View>}
           <View style={styles.fill}>
             <BottomSheetScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-              <View style={styles.header}>
-                {header}
-                <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-              </View>
+              {!isHeaderPinned && headerRow}
               {children}
             </BottomSheetScrollView>
             <ToastOutlet />
@@ -116,6 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  pinnedHeader: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

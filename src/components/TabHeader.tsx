@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { spacing } from '@/theme';
+import { spacing, useIsShortWindow } from '@/theme';
 
 interface TabHeaderProps {
   title: string;
@@ -10,9 +10,10 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, caption }: TabHeaderProps): ReactNode {
+  const isShortWindow = useIsShortWindow('tabScreen');
   return (
-    <View style={styles.header}>
-      <AppText role="heading" variant="screenTitle">
+    <View style={[styles.header, isShortWindow && styles.shortHeader]}>
+      <AppText role="heading" variant={isShortWindow ? 'sectionTitle' : 'screenTitle'}>
         {title}
       </AppText>
       {caption !== undefined && (
@@ -33,4 +34,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  shortHeader: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -1,10 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { AppText, MAX_SYSTEM_SCALE } from './AppText';
+import { MAX_SYSTEM_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { InlineAlert } from './InlineAlert';
 import { SectionLabel } from './SectionLabel';
-import { useAnnouncement } from '@/device/useAnnouncement';
 import { BUTTON_HEIGHT, createThemedStyles, radii, spacing, typography, useColors } from '@/theme';
 
 interface TextFieldProps extends TextInputProps {
@@ -33,7 +33,6 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
-  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && <SectionLabel aria-hidden>{label}</SectionLabel>}
@@ -57,11 +56,7 @@ export function TextField({
         />
         {accessory}
       </View>
-      {hasError && (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
+      {hasError && <InlineAlert message={error} />}
     </View>
   );
 }

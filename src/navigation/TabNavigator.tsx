@@ -14,9 +14,10 @@ import { LessonsScreen } from '@/screens/LessonsScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReviewScreen } from '@/screens/ReviewScreen';
 import { VocabScreen } from '@/screens/VocabScreen';
-import { spacing, typography, useColors } from '@/theme';
+import { spacing, typography, useColors, useIsShortWindow, useIsWideWindow } from '@/theme';
 
 const TAB_BAR_HEIGHT = 60;
+const LANDSCAPE_TAB_BAR_HEIGHT = 45;
 const MAX_BADGE_COUNT = 99;
 
 const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
@@ -40,6 +41,8 @@ export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const dueCount = useDueCount();
+  const isShortWindow = useIsShortWindow('tabScreen');
+  const isPhoneLandscape = useIsWideWindow() && isShortWindow;
   return (
     <Tab.Navigator
       screenListeners={{ tabPress: playLightHaptic }}
@@ -50,15 +53,21 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
-          end: -spacing.sm,
+          end: isPhoneLandscape ? 0 : -spacing.sm,
           backgroundColor: colors.danger,
           color: colors.onPrimary,
           fontFamily: typography.badge.fontFamily,
           fontSize: typography.badge.fontSize,
         },
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: isPhoneLandscape ? 'beside-icon' : 'below-icon',
         tabBarLabelStyle: typography.badge,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
+        tabBarStyle: {
+          height: (isPhoneLandscape ? LANDSCAPE_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT) + insets.bottom,
+          paddingTop: isPhoneLandscape ? 0 : spacing.xs,
+          // The default pads both sides by the larger inset.
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']}

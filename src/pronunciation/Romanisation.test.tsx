@@ -15,6 +15,18 @@ test('a name in Thai script has the Thai font and no tone colour', () => {
   expect(screen.getByText('น้ำผึ้ง').props.style).toEqual({ fontFamily: 'Sarabun_500Medium' });
 });
 
+test('a line has non-breaking hyphens inside its words', () => {
+  render(<Romanisation text="kɔ̌ɔ gaa-fɛɛ" />);
+
+  expect(screen.getByText('kɔ̌ɔ gaa\u2011fɛɛ')).toBeOnTheScreen();
+});
+
+test('a single word keeps hyphens at which it can wrap', () => {
+  render(<Romanisation text="gaa-fɛɛ" />);
+
+  expect(screen.getByText('gaa-fɛɛ')).toBeOnTheScreen();
+});
+
 test.each([
   ['kun kráp', 22],
   ['kun น้ำผึ้ง', 26.25],

@@ -6,6 +6,7 @@ import { AppText, type AppTextProps } from '@/components/AppText';
 import { THAI_LINE_HEIGHT_RATIO, typography, useColors } from '@/theme';
 
 const THAI_SCRIPT_PATTERN = /[\u0E00-\u0E7F]/;
+const NON_BREAKING_HYPHEN = '\u2011';
 
 interface RomanisationProps extends Omit<AppTextProps, 'children' | 'color'> {
   text: string;
@@ -25,6 +26,8 @@ export function Romanisation({
 }: RomanisationProps): ReactNode {
   const colors = useColors();
   const thaiLineHeight = typography[variant].fontSize * scale * THAI_LINE_HEIGHT_RATIO;
+  // A line wraps between its words. A single word has only its hyphens to wrap at.
+  const hyphen = text.includes(' ') ? NON_BREAKING_HYPHEN : '-';
   return (
     <AppText
       {...textProps}
@@ -40,7 +43,7 @@ export function Romanisation({
             <Text style={isThai ? styles.thai : { color: colors[syllable.tone] }}>
               {syllable.text}
             </Text>
-            {syllable.separator}
+            {syllable.separator.replace('-', hyphen)}
           </Fragment>
         );
       })}

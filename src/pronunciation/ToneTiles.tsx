@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { splitSyllables } from './paiboon';
 import { ToneContour } from './ToneContour';
@@ -9,7 +9,9 @@ import { AppText } from '@/components/AppText';
 import { PressableSurface } from '@/components/PressableSurface';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
-const MAX_WIDE_TILE_COUNT = 2;
+// A tile with its contour beside its text: the contour with the padding, and "Falling tone".
+const FIXED_TILE_WIDTH = 82;
+const SCALED_TILE_WIDTH = 74;
 
 interface ToneTilesProps {
   romanisation: string;
@@ -21,16 +23,19 @@ export function ToneTiles({ romanisation, scale = 1 }: ToneTilesProps): ReactNod
   const styles = useStyles();
   const navigation = useNavigation();
   const syllables = splitSyllables(romanisation);
-  const isCompact = syllables.length > MAX_WIDE_TILE_COUNT;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const tileWidth = (width + spacing.sm) / syllables.length - spacing.sm;
+  const isCompact = tileWidth < FIXED_TILE_WIDTH + SCALED_TILE_WIDTH * scale * fontScale;
   return (
-    <View style={styles.tiles}>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.tiles}>
       {syllables.map(({ text, tone }, index) => (
         <PressableSurface
           key={index}
           aria-label={`${text}, ${tone} tone`}
           accessibilityHint="Opens the tone guide"
           onPress={() => navigation.navigate('ToneGuide', { tone })}
-          style={[styles.tile, isCompact && styles.compactTile]}
+          style={[styles.tile, isCompact ? styles.compactTile : styles.wideTile]}
         >
           <ToneContour tone={tone} width={isCompact ? 36 : 44} />
           <View style={isCompact && styles.compactText}>
@@ -51,17 +56,14 @@ const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     backgroundColor: colors.background,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.button,
   },
-  compactTile: { minWidth: '22%', flexDirection: 'column', gap: 0, paddingHorizontal: spacing.xs },
+  wideTile: { flexBasis: 0, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
+  compactTile: { paddingHorizontal: spacing.xs },
   compactText: { alignItems: 'center' },
 }));

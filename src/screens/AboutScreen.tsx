@@ -8,7 +8,7 @@ import { LinkSection } from './about/LinkSection';
 import { useLegalUrls } from '@/api/useLegalUrls';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
+import { Column, ColumnsScrollView } from '@/components/Columns';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { radii, spacing } from '@/theme';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AccountSection } from '@/account/AccountSection';
-import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
+import { Column, ColumnsScrollView } from '@/components/Columns';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ProgressHeader } from '@/components/ProgressHeader';
 import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 import { ReviewCard } from '@/review/session/ReviewCard';
 import { SessionFooter } from '@/review/session/SessionFooter';
@@ -21,6 +22,7 @@ export function ReviewSessionScreen({ route }: RootScreenProps<'ReviewSession'>)
   if (cardCount === 0) {
     return (
       <Screen footer={footer}>
+        <StackHeader title="Review" />
         <EmptyState icon="checkmark-done" message="None of these words is due for review." />
       </Screen>
     );

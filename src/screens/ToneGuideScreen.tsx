@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Tone } from '@/api/types';
 import { AppText } from '@/components/AppText';
-import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
+import { Column, ColumnsScrollView } from '@/components/Columns';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -1,6 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FullScreenMessage } from '@/components/FullScreenMessage';
@@ -18,12 +17,8 @@ export function SliceRecovery({ onRetry, onContinue }: SliceRecoveryProps): Reac
       icon="alert-circle-outline"
       message="Some of your settings or lesson progress couldn’t be read. Nothing has been changed."
     >
-      <Button label="Retry" onPress={onRetry} style={styles.retryButton} />
+      <Button label="Retry" onPress={onRetry} />
       <Button label="Continue without them" variant="plain" onPress={onContinue} />
     </FullScreenMessage>
   );
 }
-
-const styles = StyleSheet.create({
-  retryButton: { minWidth: 220 },
-});

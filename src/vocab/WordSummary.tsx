@@ -5,7 +5,7 @@ import type { SavedWord } from './savedWord';
 import { AppText } from '@/components/AppText';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
-import { spacing } from '@/theme';
+import { spacing, useIsShortWindow } from '@/theme';
 
 interface WordSummaryProps {
   word: SavedWord;
@@ -14,8 +14,9 @@ interface WordSummaryProps {
 
 /** The Thai and its romanisation above the saved meaning. */
 export function WordSummary({ word, style }: WordSummaryProps): ReactNode {
+  const isShortWindow = useIsShortWindow('tabScreen');
   return (
-    <View style={[styles.summary, style]}>
+    <View style={[isShortWindow ? styles.shortSummary : styles.summary, style]}>
       <View style={styles.headword}>
         <ThaiText style={styles.text}>{word.thai}</ThaiText>
         <Romanisation text={word.romanisation} style={styles.text} />
@@ -29,6 +30,7 @@ export function WordSummary({ word, style }: WordSummaryProps): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  shortSummary: { paddingVertical: spacing.xs },
   headword: {
     flexDirection: 'row',
     flexWrap: 'wrap',

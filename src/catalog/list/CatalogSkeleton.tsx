@@ -3,14 +3,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { GridRow } from './GridRow';
 import { useGridLayout } from './useGridLayout';
+import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Skeleton';
 import { radii, spacing } from '@/theme';
 
 const ROW_COUNT = 7;
 
+function SkeletonCard({ isVertical }: { isVertical: boolean }): ReactNode {
+  return (
+    <Card style={[styles.card, !isVertical && styles.horizontalCard]}>
+      {isVertical ? <Skeleton height={110} /> : <Skeleton width="35%" height={72} />}
+      <View style={styles.text}>
+        <Skeleton width="40%" height={10} />
+        <Skeleton width="85%" height={16} />
+        <Skeleton width="25%" height={10} />
+      </View>
+    </Card>
+  );
+}
+
 export function CatalogSkeleton(): ReactNode {
   const { columnCount, hasVerticalCards } = useGridLayout();
-  const cardHeight = hasVerticalCards ? 210 : 94;
   return (
     <View accessible role="progressbar" aria-label="Loading lessons" style={styles.skeleton}>
       <View style={styles.heading}>
@@ -20,7 +33,7 @@ export function CatalogSkeleton(): ReactNode {
         <GridRow
           key={rowIndex}
           columnCount={columnCount}
-          renderCell={() => <Skeleton height={cardHeight} borderRadius={radii.row} />}
+          renderCell={() => <SkeletonCard isVertical={hasVerticalCards} />}
         />
       ))}
     </View>
@@ -30,4 +43,7 @@ export function CatalogSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   skeleton: { flex: 1, overflow: 'hidden' },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  card: { padding: 10, borderRadius: radii.row },
+  horizontalCard: { flexDirection: 'row' },
+  text: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
 });

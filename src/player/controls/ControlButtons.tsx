@@ -18,8 +18,8 @@ const PLAY_BUTTON_SIZE = 56;
 const LARGE_BUTTON_HEIGHT = 68;
 // Seven captions share one row, so they follow large system text only a little.
 const MAX_CAPTION_SCALE = 1.2;
-const NARROW_WINDOW_WIDTH = 340;
-const NARROW_CAPTION_SCALE = 0.9;
+const SMALL_WINDOW_SIDE = 340;
+const SMALL_CAPTION_SCALE = 0.9;
 
 interface ControlSymbolProps {
   symbol: Control['symbol'];
@@ -49,7 +49,8 @@ interface ControlButtonProps {
 
 export function CompactButton({ control, style }: ControlButtonProps): ReactNode {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isSmallWindow = Math.min(width, height) < SMALL_WINDOW_SIDE;
   const symbolColor = control.isHighlighted ? 'onPrimary' : 'text';
   return (
     <PressableSurface {...control.pressableProps} style={[styles.compact, style]}>
@@ -58,7 +59,7 @@ export function CompactButton({ control, style }: ControlButtonProps): ReactNode
       </View>
       <AppText
         variant="badge"
-        scale={isNarrow ? NARROW_CAPTION_SCALE : 1}
+        scale={isSmallWindow ? SMALL_CAPTION_SCALE : 1}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_CAPTION_SCALE}

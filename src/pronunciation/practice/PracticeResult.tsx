@@ -8,12 +8,13 @@ import { type Answer, type Confusion, findConfusions, isCorrect } from './practi
 import { PractisedWordList } from './PractisedWordList';
 import { ToneScoresCard } from './ToneScoresCard';
 import { AppText } from '@/components/AppText';
-import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
+import { Column, Columns } from '@/components/Columns';
 import { formatCount } from '@/components/formatCount';
 import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { PressableSurface } from '@/components/PressableSurface';
 import { ResultCard } from '@/components/ResultCard';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { spacing } from '@/theme';
 
 function ConfusionRow({ tones: [firstTone, secondTone], count }: Confusion): ReactNode {
@@ -43,34 +44,38 @@ function ConfusionRow({ tones: [firstTone, secondTone], count }: Confusion): Rea
 export function PracticeResult({ answers }: { answers: Answer[] }): ReactNode {
   const confusions = findConfusions(answers);
   const hasMistakes = confusions.length > 0;
+  const correctCount = answers.filter(isCorrect).length;
   return (
-    <ColumnsScrollView>
-      <Column>
-        <ResultCard
-          icon={hasMistakes ? 'pulse' : 'checkmark-done'}
-          title={`${answers.filter(isCorrect).length} of ${answers.length} correct`}
-          message={hasMistakes ? 'Tap a pair to hear it in the guide.' : 'You confused no tones.'}
-        />
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      <ResultCard
+        score={{ fraction: correctCount / answers.length, label: 'correct' }}
+        title={`${correctCount} of ${answers.length} correct`}
+        message={hasMistakes ? 'Tap a pair to hear it in the guide.' : 'You confused no tones.'}
+      />
+      <Columns>
         {hasMistakes && (
-          <ListCard>
-            <AppText role="heading" variant="sectionTitle" style={styles.title}>
-              Most often confused
-            </AppText>
-            {confusions.map((confusion) => (
-              <ConfusionRow key={confusion.tones.join()} {...confusion} />
-            ))}
-          </ListCard>
+          <Column>
+            <ListCard>
+              <AppText role="heading" variant="sectionTitle" style={styles.title}>
+                Most often confused
+              </AppText>
+              {confusions.map((confusion) => (
+                <ConfusionRow key={confusion.tones.join()} {...confusion} />
+              ))}
+            </ListCard>
+          </Column>
         )}
-      </Column>
-      <Column>
-        <ToneScoresCard answers={answers} />
-        <PractisedWordList answers={answers} />
-      </Column>
-    </ColumnsScrollView>
+        <Column>
+          <ToneScoresCard answers={answers} />
+        </Column>
+      </Columns>
+      <PractisedWordList answers={answers} />
+    </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xs },
   title: { paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   text: { flex: 1, marginLeft: spacing.xs },

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Romanisation } from '../Romanisation';
 import { SpeakButton } from '../SpeakButton';
 import { getSpokenSpelling } from '../spokenSpelling';
 import { type Answer, isCorrect } from './practiceRules';
 import { Icon } from '@/components/Icon';
-import { ListCard } from '@/components/ListCard';
-import { ThaiText } from '@/components/ThaiText';
+import { ListColumns } from '@/components/ListColumns';
 import { spacing } from '@/theme';
+import { WordSummary } from '@/vocab/WordSummary';
 
 /** Each word of a round once, marked wrong if any of its answers was. */
 export function PractisedWordList({ answers }: { answers: Answer[] }): ReactNode {
   const words = [...new Set(answers.map((answer) => answer.word))];
   return (
-    <ListCard>
+    <ListColumns>
       {words.map((word, index) => {
         const hasMistake = answers.some((answer) => answer.word === word && !isCorrect(answer));
         return (
@@ -25,25 +24,16 @@ export function PractisedWordList({ answers }: { answers: Answer[] }): ReactNode
                 color={hasMistake ? 'danger' : 'text'}
               />
             </View>
-            <View style={styles.word}>
-              <ThaiText>{word.thai}</ThaiText>
-              <Romanisation text={word.romanisation} />
-            </View>
+            <WordSummary word={word} style={styles.word} />
             <SpeakButton thai={getSpokenSpelling(word)} variant="plain" />
           </View>
         );
       })}
-    </ListCard>
+    </ListColumns>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  word: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  word: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 
 export function ToneScoresCard({ answers }: { answers: Answer[] }): ReactNode {
   return (
-    <Card>
+    <Card style={styles.card}>
       <AppText role="heading" variant="sectionTitle">
         Syllables by tone
       </AppText>
@@ -40,6 +40,7 @@ export function ToneScoresCard({ answers }: { answers: Answer[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  card: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   score: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -8,6 +8,9 @@ import { Card } from '@/components/Card';
 import { formatCount } from '@/components/formatCount';
 import { createThemedStyles, spacing } from '@/theme';
 
+/** An empty bar with its two labels. */
+const AXIS_HEIGHT = 48;
+
 interface ForecastCardProps {
   /** The cards due on each day from today. */
   counts: number[];
@@ -37,6 +40,13 @@ export function ForecastCard({ counts, now }: ForecastCardProps): ReactNode {
         Next {counts.length} days
       </AppText>
       <View style={styles.chart}>
+        {counts.every((count) => count === 0) && (
+          <View style={styles.emptyMessage}>
+            <AppText color="textMuted" align="center">
+              No reviews this week
+            </AppText>
+          </View>
+        )}
         {counts.map((count, dayOffset) => {
           const date = addDays(now, dayOffset);
           const isToday = dayOffset === 0;
@@ -62,6 +72,14 @@ export function ForecastCard({ counts, now }: ForecastCardProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   card: { flexGrow: 1 },
   chart: { flexGrow: 1, minHeight: 112, flexDirection: 'row', marginHorizontal: -spacing.xs },
+  emptyMessage: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: AXIS_HEIGHT,
+    left: 0,
+    justifyContent: 'center',
+  },
   column: { flex: 1 },
   bar: {
     minHeight: spacing.xs,

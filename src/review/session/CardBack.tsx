@@ -7,18 +7,19 @@ import { Icon } from '@/components/Icon';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useAnnouncement } from '@/device/useAnnouncement';
 import { SourceLine } from '@/pronunciation/SourceLine';
-import { durationsMs, spacing } from '@/theme';
+import { durationsMs, spacing, useIsWideWindow } from '@/theme';
 import type { SavedWord } from '@/vocab/savedWord';
 
 const MAX_HEADLINE_LENGTH = 16;
 const REVEAL_ANIMATION = FadeInDown.duration(durationsMs.transition);
 
 export function CardBack({ word, scale }: { word: SavedWord; scale: number }): ReactNode {
+  const isWideWindow = useIsWideWindow();
   useAnnouncement(word.meaning);
 
   return (
     <Animated.View entering={REVEAL_ANIMATION} style={styles.back}>
-      <View style={styles.definition}>
+      <View style={isWideWindow ? styles.wideDefinition : styles.definition}>
         {word.pos !== '' && <SectionLabel align="center">{word.pos}</SectionLabel>}
         <AppText
           variant={word.meaning.length > MAX_HEADLINE_LENGTH ? 'sectionTitle' : 'screenTitle'}
@@ -42,8 +43,9 @@ export function CardBack({ word, scale }: { word: SavedWord; scale: number }): R
 }
 
 const styles = StyleSheet.create({
-  back: { flexGrow: 1, gap: spacing.md },
+  back: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   definition: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  wideDefinition: { gap: spacing.xs, paddingBottom: spacing.md },
   note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   noteText: { flexShrink: 1 },
 });

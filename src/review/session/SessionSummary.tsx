@@ -6,10 +6,10 @@ import { findDueWords } from '../dueWords';
 import type { GradedCard } from '../grading';
 import { describeNextReview } from '../messages';
 import { AppText } from '@/components/AppText';
-import { Column, ColumnsScrollView } from '@/components/ColumnsScrollView';
 import { formatCount } from '@/components/formatCount';
-import { ListCard } from '@/components/ListCard';
+import { ListColumns } from '@/components/ListColumns';
 import { ResultCard } from '@/components/ResultCard';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme';
 import { formatInterval } from '@/vocab/dueDates';
@@ -43,33 +43,31 @@ export function SessionSummary({ gradedCards }: { gradedCards: GradedCard[] }): 
     count: gradedCards.filter((card) => card.log.grade === grade).length,
     color: GRADE_COLORS[grade],
   }));
+  const recalledCount = gradedCards.filter((card) => card.log.grade !== 'again').length;
 
   return (
-    <ColumnsScrollView>
-      <Column>
-        <ResultCard
-          icon="checkmark-done"
-          title={`${formatCount(gradedCards.length, 'card')} done`}
-          message={
-            dueCount > 0
-              ? `${formatCount(dueCount, 'more card')} due now.`
-              : describeNextReview(words, now)
-          }
-        />
-        <CountTiles tiles={gradeTiles} />
-      </Column>
-      <Column>
-        <ListCard>
-          {gradedCards.map((card) => (
-            <GradedCardRow key={card.log.id} {...card} />
-          ))}
-        </ListCard>
-      </Column>
-    </ColumnsScrollView>
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      <ResultCard
+        score={{ fraction: recalledCount / gradedCards.length, label: 'recalled' }}
+        title={`${formatCount(gradedCards.length, 'card')} done`}
+        message={
+          dueCount > 0
+            ? `${formatCount(dueCount, 'more card')} due now.`
+            : describeNextReview(words, now)
+        }
+      />
+      <CountTiles tiles={gradeTiles} />
+      <ListColumns>
+        {gradedCards.map((card) => (
+          <GradedCardRow key={card.log.id} {...card} />
+        ))}
+      </ListColumns>
+    </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   word: { flex: 1 },
 });

@@ -8,9 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { useIsOnline } from '@/device/connectivity';
-import { radii, spacing } from '@/theme';
-
-const SKELETON_LINE_WIDTHS = ['80%', '60%', '70%'] as const;
+import { SkeletonRow } from '@/transcript/TranscriptSkeleton';
 
 interface LessonNoticeProps extends ComponentProps<typeof EmptyState> {
   title: string;
@@ -49,7 +47,7 @@ export function WithdrawnLesson({ title }: { title: string }): ReactNode {
     <LessonNotice
       title={title}
       icon="archive-outline"
-      message="This lesson is no longer available. Words you saved from it are still in Vocab."
+      message="This lesson is no longer available. Your saved words are still in Vocab."
     >
       <Button
         label="Back to lessons"
@@ -65,15 +63,14 @@ export function PendingLesson({ title }: { title: string }): ReactNode {
     <Screen>
       <StackHeader title={title} />
       <View accessible role="progressbar" aria-label="Loading lesson" style={styles.skeleton}>
-        <Skeleton height={200} borderRadius={radii.row} />
-        {SKELETON_LINE_WIDTHS.map((width) => (
-          <Skeleton key={width} width={width} height={28} />
-        ))}
+        <Skeleton height={220} borderRadius={0} />
+        <SkeletonRow />
+        <SkeletonRow />
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.xl, paddingHorizontal: spacing.lg },
+  skeleton: { flex: 1, overflow: 'hidden' },
 });

@@ -9,6 +9,9 @@ import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 import type { WordSource } from '@/vocab/saveWords';
 import { selectIsLemmaSaved } from '@/vocab/selectors';
 
+// Any wider, the gaps around a one-letter word look like the end of a phrase.
+const MIN_WORD_WIDTH = 28;
+
 interface WordProps {
   /** The word with any attached marks. */
   text: string;
@@ -48,7 +51,9 @@ export function Word({ text, label, word, scale, onPress }: WordProps): ReactNod
 
 const useStyles = createThemedStyles((colors) => ({
   word: {
+    minWidth: MIN_WORD_WIDTH,
     minHeight: MIN_TOUCH_TARGET,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.token,

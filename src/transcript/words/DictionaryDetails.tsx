@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranscriptSelector } from '../TranscriptStore';
 import { SenseList } from './SenseList';
@@ -8,7 +8,7 @@ import type { DictionaryEntry } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
-import { spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface DictionaryDetailsProps {
   entry: DictionaryEntry;
@@ -16,6 +16,7 @@ interface DictionaryDetailsProps {
 }
 
 export function DictionaryDetails({ entry, scale }: DictionaryDetailsProps): ReactNode {
+  const styles = useStyles();
   // Examples are lesson lines, so any of them may be a line that Focus hides.
   const isFocusOn = useTranscriptSelector((state) => state.isFocusOn);
   return (
@@ -33,7 +34,7 @@ export function DictionaryDetails({ entry, scale }: DictionaryDetailsProps): Rea
       {entry.examples.length > 0 && (
         <SheetSection label="Examples">
           {entry.examples.map((example, index) => (
-            <View key={index}>
+            <View key={index} style={styles.example}>
               <ThaiText variant="thaiSmall" scale={scale}>
                 {example.thai}
               </ThaiText>
@@ -41,7 +42,7 @@ export function DictionaryDetails({ entry, scale }: DictionaryDetailsProps): Rea
               {!isFocusOn && example.english !== '' && (
                 <AppText scale={scale}>{example.english}</AppText>
               )}
-              <AppText variant="caption" color="textMuted">
+              <AppText variant="caption" color="textMuted" style={styles.lessonTitle}>
                 {example.lessonTitle}
               </AppText>
             </View>
@@ -55,4 +56,15 @@ export function DictionaryDetails({ entry, scale }: DictionaryDetailsProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: spacing.lg } });
+const useStyles = createThemedStyles((colors) => ({
+  sections: { gap: spacing.lg },
+  example: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.button,
+  },
+  lessonTitle: { paddingVertical: spacing.xs },
+}));

@@ -6,20 +6,18 @@ import { selectIsEnglishHidden } from '../transcriptSlice';
 import { useTranscriptSelector } from '../TranscriptStore';
 import { DictionaryResult } from './DictionaryResult';
 import { SaveButton } from './SaveButton';
-import { SenseList } from './SenseList';
 import { orderSenses } from './senses';
 import { SheetSection } from './SheetSection';
 import { useDictionaryEntry } from './useDictionaryEntry';
-import { WordHeading } from './WordHeading';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { PaneSheet } from '@/components/PaneSheet';
-import { SectionLabel } from '@/components/SectionLabel';
 import { usePlayback } from '@/player/PlaybackContext';
 import { SourceLine } from '@/pronunciation/SourceLine';
 import { ToneTiles } from '@/pronunciation/ToneTiles';
+import { WordHeading } from '@/pronunciation/WordHeading';
 import { useSetting } from '@/settings/useSetting';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme';
+import { Definition } from '@/vocab/Definition';
 import type { WordSource } from '@/vocab/saveWords';
 
 const FIXED_CONTENT_HEIGHT = 190;
@@ -42,7 +40,6 @@ export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactN
   );
   const entryQuery = useDictionaryEntry(lemma.id);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
-  const [fittingSense, ...otherSenses] = orderSenses(lemma, token.meaningIndex);
   const isCompact = paneHeight < MIN_REGULAR_PANE_HEIGHT;
 
   function scrollToResult({ nativeEvent }: LayoutChangeEvent): void {
@@ -69,24 +66,23 @@ export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactN
       label="Word"
       maxHeight={FIXED_CONTENT_HEIGHT + SCALED_CONTENT_HEIGHT * scale}
       paneHeight={paneHeight}
-      header={<WordHeading lemma={lemma} isCompact={isCompact} scale={scale} />}
+      header={
+        <WordHeading
+          word={lemma}
+          scale={scale}
+          isCompact={isCompact}
+          onBeforeSpeak={suspendPlayback}
+        />
+      }
       footer={footer}
       scrollViewRef={scrollViewRef}
       onClose={onClose}
     >
-      <View>
-        <View style={isCompact && styles.compactSense}>
-          <SectionLabel>{fittingSense?.pos}</SectionLabel>
-          <AppText
-            variant={isCompact ? 'sectionTitle' : 'headline'}
-            scale={scale}
-            style={styles.shrinkable}
-          >
-            {fittingSense?.meaning}
-          </AppText>
-        </View>
-        <SenseList senses={otherSenses} scale={scale} />
-      </View>
+      <Definition
+        senses={orderSenses(lemma, token.meaningIndex)}
+        scale={scale}
+        isCompact={isCompact}
+      />
       <ToneTiles romanisation={lemma.romanisation} scale={scale} />
       <SheetSection label="From this line">
         <SourceLine
@@ -108,7 +104,6 @@ export function WordSheet({ word, paneHeight, onClose }: WordSheetProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  compactSense: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   shrinkable: { flexShrink: 1 },
   saveButton: { flexGrow: 1 },
   compactButton: { minHeight: MIN_TOUCH_TARGET },

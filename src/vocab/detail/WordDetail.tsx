@@ -13,8 +13,7 @@ import { spacing } from '@/theme';
 
 interface WordDetailProps {
   word: SavedWord;
-  /** `pane` is one column to the right of the word list. */
-  layout: 'oneColumn' | 'twoColumns' | 'pane';
+  layout: 'oneColumn' | 'twoColumns';
   onDeleted?: () => void;
 }
 
@@ -60,7 +59,6 @@ export function WordDetail({ word, layout, onDeleted }: WordDetailProps): ReactN
 const styles = StyleSheet.create({
   oneColumn: { flexDirection: 'column' },
   twoColumns: { flexDirection: 'row' },
-  pane: { paddingLeft: spacing.xs },
   column: { gap: spacing.lg },
   halfColumn: { flex: 1 },
 });

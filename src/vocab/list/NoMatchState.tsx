@@ -29,7 +29,7 @@ export function NoMatchState({ search }: { search: WordSearch }): ReactNode {
           : `${subject} match “${query}”.`
       }
     >
-      <Button label="Show all words" variant="secondary" onPress={showAllWords} />
+      <Button label="Show all words" onPress={showAllWords} />
     </EmptyState>
   );
 }

@@ -1,12 +1,12 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StatusFilter } from './searchWords';
 import type { WordSearch } from './useWordSearch';
 import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
-import { spacing } from '@/theme';
+import { spacing, useIsWideWindow } from '@/theme';
 
 const MAX_QUERY_LENGTH = 100;
 const FULL_PLACEHOLDER_MIN_WIDTH = 360;
@@ -19,46 +19,47 @@ const STATUS_OPTIONS: ChipOption<StatusFilter>[] = [
 
 export function SearchControls({ search }: { search: WordSearch }): ReactNode {
   const { query, setQuery, statusFilter, setStatusFilter } = search;
-  const [isNarrow, setIsNarrow] = useState(false);
+  const isWideWindow = useIsWideWindow();
+  const paneWidth = useWindowDimensions().width / (isWideWindow ? 2 : 1);
+  const isNarrow = paneWidth < FULL_PLACEHOLDER_MIN_WIDTH;
   return (
-    <View
-      onLayout={({ nativeEvent }) =>
-        setIsNarrow(nativeEvent.layout.width < FULL_PLACEHOLDER_MIN_WIDTH)
-      }
-      style={styles.controls}
-    >
-      <TextField
-        isLabelHidden
-        label="Search saved words"
-        role="searchbox"
-        icon="search"
-        placeholder={
-          isNarrow ? 'Thai, romanisation or English' : 'Search Thai, romanisation or English'
-        }
-        value={query}
-        onChangeText={setQuery}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="search"
-        accessory={
-          query !== '' && (
-            <IconButton
-              icon="close-circle"
-              label="Clear search"
-              variant="plain"
-              onPress={() => setQuery('')}
-            />
-          )
-        }
-      />
-      <ChipGroup
-        label="Filter words"
-        options={STATUS_OPTIONS}
-        value={statusFilter}
-        onChange={setStatusFilter}
-      />
+    <View style={[styles.controls, isWideWindow && styles.row]}>
+      <View style={isWideWindow && styles.pane}>
+        <TextField
+          isLabelHidden
+          label="Search saved words"
+          role="searchbox"
+          icon="search"
+          placeholder={
+            isNarrow ? 'Thai, romanisation or English' : 'Search Thai, romanisation or English'
+          }
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="search"
+          accessory={
+            query !== '' && (
+              <IconButton
+                icon="close-circle"
+                label="Clear search"
+                variant="plain"
+                onPress={() => setQuery('')}
+              />
+            )
+          }
+        />
+      </View>
+      <View style={isWideWindow && styles.pane}>
+        <ChipGroup
+          label="Filter words"
+          options={STATUS_OPTIONS}
+          value={statusFilter}
+          onChange={setStatusFilter}
+        />
+      </View>
     </View>
   );
 }
@@ -70,4 +71,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  pane: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { NoMatchState } from './NoMatchState';
 import { SearchControls } from './SearchControls';
 import { useWordSearch } from './useWordSearch';
 import { WordList } from './WordList';
-import { useIsWideWindow } from '@/theme';
+import { spacing, useIsWideWindow } from '@/theme';
 
 /** The searchable list of saved words. A wide window shows the selected word beside it. */
 export function WordBrowser(): ReactNode {
@@ -31,25 +31,29 @@ export function WordBrowser(): ReactNode {
   );
 
   return (
-    <View style={styles.panes}>
-      <View style={styles.pane}>
-        <SearchControls search={search} />
-        {matchingWords.length === 0 ? (
-          <NoMatchState search={search} />
-        ) : (
-          <WordList search={search} selectedWord={selectedWord} onOpenWord={openWord} />
+    <>
+      <SearchControls search={search} />
+      <View style={styles.panes}>
+        <View style={[styles.pane, selectedWord && styles.listPane]}>
+          {matchingWords.length === 0 ? (
+            <NoMatchState search={search} />
+          ) : (
+            <WordList search={search} selectedWord={selectedWord} onOpenWord={openWord} />
+          )}
+        </View>
+        {selectedWord && (
+          <View style={styles.pane}>
+            <WordDetail key={selectedWord.lemmaId} word={selectedWord} layout="oneColumn" />
+          </View>
         )}
       </View>
-      {selectedWord && (
-        <View style={styles.pane}>
-          <WordDetail key={selectedWord.lemmaId} word={selectedWord} layout="pane" />
-        </View>
-      )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
+  // Both panes have the screen margin on each side, and share one between them.
+  listPane: { marginRight: -spacing.lg, paddingTop: spacing.xs },
 });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { LoadFailure } from '../actions';
 import { formatShortDate } from '../dueDates';
@@ -9,7 +8,6 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { formatCount } from '@/components/formatCount';
 import { useAppDispatch } from '@/store/hooks';
-import { spacing } from '@/theme';
 
 function describeFailure({ reason, damagedCount, snapshot }: LoadFailure, now: Date): string {
   const problem = {
@@ -27,30 +25,24 @@ export function VocabRecovery({ failure }: { failure: LoadFailure }): ReactNode 
   const now = useNow();
   return (
     <EmptyState icon="alert-circle-outline" message={describeFailure(failure, now)}>
-      <View style={styles.actions}>
-        {failure.snapshot && (
-          <Button
-            label="Restore backup"
-            onPress={() => void dispatch(recoverVocab({ shouldRestoreSnapshot: true }))}
-          />
-        )}
+      {failure.snapshot && (
         <Button
-          label="Retry"
-          variant={failure.snapshot ? 'secondary' : 'primary'}
-          onPress={() => void dispatch(loadVocab())}
+          label="Restore backup"
+          onPress={() => void dispatch(recoverVocab({ shouldRestoreSnapshot: true }))}
         />
-        {failure.reason === 'damaged' && (
-          <Button
-            label={failure.damagedCount === 1 ? 'Continue without it' : 'Continue without them'}
-            variant="plain"
-            onPress={() => void dispatch(recoverVocab({ shouldRestoreSnapshot: false }))}
-          />
-        )}
-      </View>
+      )}
+      <Button
+        label="Retry"
+        variant={failure.snapshot ? 'secondary' : 'primary'}
+        onPress={() => void dispatch(loadVocab())}
+      />
+      {failure.reason === 'damaged' && (
+        <Button
+          label={failure.damagedCount === 1 ? 'Continue without it' : 'Continue without them'}
+          variant="plain"
+          onPress={() => void dispatch(recoverVocab({ shouldRestoreSnapshot: false }))}
+        />
+      )}
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { minWidth: 220, gap: spacing.sm },
-});

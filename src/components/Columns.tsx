@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenScrollView } from './ScreenScrollView';
 import { spacing, useIsWideWindow } from '@/theme';
 
-/** Its Columns are side by side in a wide window and stacked in a narrow one. */
-export function ColumnsScrollView({ children }: { children: ReactNode }): ReactNode {
+/** Its Column children are side by side in a wide window and stacked in a narrow one. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
   const isWideWindow = useIsWideWindow();
+  return <View style={[styles.column, isWideWindow && styles.row]}>{children}</View>;
+}
+
+export function ColumnsScrollView({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScreenScrollView contentContainerStyle={isWideWindow && styles.row}>
-      {children}
+    <ScreenScrollView>
+      <Columns>{children}</Columns>
     </ScreenScrollView>
   );
 }

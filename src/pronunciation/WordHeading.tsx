@@ -1,39 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Romanisation } from './Romanisation';
+import { SpeakButton } from './SpeakButton';
+import { getSpokenSpelling } from './spokenSpelling';
 import type { Lemma } from '@/api/types';
 import { ThaiText } from '@/components/ThaiText';
-import { usePlayback } from '@/player/PlaybackContext';
-import { Romanisation } from '@/pronunciation/Romanisation';
-import { SpeakButton } from '@/pronunciation/SpeakButton';
-import { getSpokenSpelling } from '@/pronunciation/spokenSpelling';
 import { spacing } from '@/theme';
 
 interface WordHeadingProps {
-  lemma: Lemma;
-  isCompact: boolean;
+  word: Pick<Lemma, 'thai' | 'romanisation'>;
   scale: number;
+  isCompact?: boolean;
+  onBeforeSpeak?: () => void;
 }
 
-export function WordHeading({ lemma, isCompact, scale }: WordHeadingProps): ReactNode {
-  const { suspendPlayback } = usePlayback();
+/** A word's spellings and its speak button, as the children of a row. */
+export function WordHeading({
+  word,
+  scale,
+  isCompact = false,
+  onBeforeSpeak,
+}: WordHeadingProps): ReactNode {
   return (
     <>
       <View style={styles.spellings}>
-        <ThaiText role="heading" variant={isCompact ? 'thai' : 'thaiWord'} scale={scale}>
-          {lemma.thai}
+        <ThaiText selectable role="heading" variant={isCompact ? 'thai' : 'thaiWord'} scale={scale}>
+          {word.thai}
         </ThaiText>
         <Romanisation
-          text={lemma.romanisation}
+          text={word.romanisation}
           variant={isCompact ? 'romanisation' : 'romanisationLarge'}
           scale={scale}
           style={styles.romanisation}
         />
       </View>
       <SpeakButton
-        thai={getSpokenSpelling(lemma)}
+        thai={getSpokenSpelling(word)}
         variant={isCompact ? 'plain' : 'surface'}
-        onBeforeSpeak={suspendPlayback}
+        onBeforeSpeak={onBeforeSpeak}
       />
     </>
   );
