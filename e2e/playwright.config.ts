@@ -26,6 +26,8 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'screenshots',
+      // No capture changes what another one shows, so `npm run screenshots` adds workers.
+      fullyParallel: true,
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },

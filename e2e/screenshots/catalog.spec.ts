@@ -84,6 +84,14 @@ test('a lesson that is not in the catalog', async ({ page }) => {
   await captureScreen(page, 'lesson-unlisted');
 });
 
+test('the error boundary', async ({ page }) => {
+  // formatCount calls this while the catalog renders.
+  await page.addInitScript(() => Object.assign(Number.prototype, { toLocaleString: undefined }));
+  await page.goto('/');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'crash');
+});
+
 test.describe('offline', () => {
   test.use({ switches: { network: 'offline' } });
 

@@ -10,6 +10,7 @@ import {
 } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { expectActiveLine, findLesson, getWordSheet, openLesson, tapWord } from '../support/lesson';
+import { answerCard, clickButton } from '../support/review';
 
 const ANIMATION_MS = 600;
 const CAFE_LINE_2_MS = 5480;
@@ -126,6 +127,25 @@ for (const layout of ['Folded', 'Tabletop']) {
     await createCapturer(page, 'phone')(`override-${layout.toLowerCase()}`);
   });
 }
+
+test('a review of a lesson’s words when none is due', async ({ page }) => {
+  await openPausedLesson(page, 'phone');
+  await tapWord(page, 2, 'กาแฟ');
+  await getWordSheet(page).getByLabel('Save').click();
+  await page.getByLabel('Close', { exact: true }).click();
+  await expect(async () => {
+    await page.getByTestId('transcript').evaluate((list) => list.scrollBy(0, 900));
+    await expect(page.getByLabel('Review 1 new word')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await clickButton(page, 'Review 1 new word');
+  await answerCard(page, 'Good');
+  await captureScreen(page, 'review-summary-one-card', ['small', 'phone']);
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Review 1 new word');
+  await expect(page.getByText('None of these words is due')).toBeVisible();
+  await captureScreen(page, 'review-none-due');
+});
 
 test('a transcript that is loading', async ({ page }) => {
   await page.route('**/transcript', () => {});

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, type DeviceName, emulateDevice } from '../support/captureScreen';
+import {
+  captureScreen,
+  type DeviceName,
+  emulateDevice,
+  stopTimers,
+} from '../support/captureScreen';
 import { expect, setSwitch, test } from '../support/fixtures';
 import { findLesson, FREE_LESSON_TITLE, openLesson } from '../support/lesson';
 
@@ -23,12 +28,9 @@ async function captureState(page: Page, name: string, text: string) {
   await captureScreen(page, `player-${name}`, DEVICE_NAMES);
 }
 
-/** Stops the app's timers, so that a transient state lasts through every capture. */
 async function captureTransientState(page: Page, name: string, text: string) {
   await expect(page.getByText(text, { exact: true })).toBeVisible();
-  await page.evaluate(() => {
-    for (let timerId = window.setTimeout(() => {}); timerId > 0; timerId--) clearTimeout(timerId);
-  });
+  await stopTimers(page);
   await captureState(page, name, text);
 }
 

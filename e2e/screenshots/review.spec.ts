@@ -58,6 +58,7 @@ test('review session', async ({ page }) => {
   for (const gradeLabel of ['Easy', 'Again', 'Good', 'Hard']) await answerCard(page, gradeLabel);
   await expect(page.getByText('5 cards done')).toBeVisible();
   await captureScreen(page, 'review-summary');
+  await captureScreen(page, 'review-summary', ['phoneLandscape', 'splitScreen']);
 });
 
 for (const [name, word] of [

@@ -84,9 +84,8 @@ test('failed write', async ({ page }) => {
   await captureScreen(page, 'vocab-write-failure');
 });
 
-test('deletion of all data', async ({ page }) => {
-  await page.goto('/profile');
-  await page.getByLabel('Delete all local data').click();
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await captureScreen(page, 'data-delete');
+test('a link to a word that is not saved', async ({ page }) => {
+  await page.goto('/vocab/กาแฟ');
+  await expect(page.getByLabel('Open Vocab')).toBeVisible();
+  await captureScreen(page, 'word-not-saved');
 });

@@ -42,6 +42,13 @@ export async function emulateDevice(page: Page, deviceName: DeviceName): Promise
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
 }
 
+/** Stops the app's timers, so that a transient state lasts through every capture. */
+export async function stopTimers(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (let timerId = window.setTimeout(() => {}); timerId > 0; timerId--) clearTimeout(timerId);
+  });
+}
+
 /** SCREENSHOT_DEVICES=phone,small limits a run. */
 export function filterEnabledDevices(deviceNames: DeviceName[]): DeviceName[] {
   const enabledNames: string[] = process.env.SCREENSHOT_DEVICES?.split(',') ?? deviceNames;
