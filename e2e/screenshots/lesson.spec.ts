@@ -15,7 +15,7 @@ import { answerCard, clickButton } from '../support/review';
 const ANIMATION_MS = 600;
 const CAFE_LINE_2_MS = 5480;
 const PIER_LAST_LINE_MS = 92_110;
-const ALL_DEVICES = Object.keys(DEVICES) as DeviceName[];
+const APP_DEVICES = Object.keys(DEVICES).filter((name) => name !== 'desktop') as DeviceName[];
 const STATE_DEVICES: DeviceName[] = [
   'splitScreen',
   'small',
@@ -46,7 +46,7 @@ for (const textPercent of [85, 100, 150]) {
   test.describe(`at ${textPercent}% text`, () => {
     test.use({ storedData: { settings: { textScale: textPercent / 100 } } });
 
-    for (const deviceName of filterEnabledDevices(ALL_DEVICES)) {
+    for (const deviceName of filterEnabledDevices(APP_DEVICES)) {
       test(`layouts on ${deviceName}`, async ({ page }) => {
         const captureState = createCapturer(page, deviceName, `-${textPercent}`);
         await openPausedLesson(page, deviceName);

@@ -147,6 +147,14 @@ test('a card graded Again does not rejoin the session, and the summary says when
   expect(screen.getByText('Next review today at 08:10.')).toBeOnTheScreen();
 });
 
+test('the summary counts every grade but Again as recalled', async () => {
+  await renderSession([...'abcd'].map((lemmaId) => buildSavedWord({ lemmaId })));
+
+  for (const gradeLabel of ['Again', 'Hard', 'Good', 'Easy']) await answerCard(gradeLabel);
+
+  expect(screen.getByLabelText('75% recalled')).toBeOnTheScreen();
+});
+
 test('the cards beyond the daily goal are offered as another session', async () => {
   const words = [...'abcdefg'].map((lemmaId) => buildSavedWord({ lemmaId }));
   await renderSession(words, { dailyGoal: 5 });

@@ -8,7 +8,7 @@ import { Romanisation } from '@/pronunciation/Romanisation';
 import { spacing, useIsShortWindow } from '@/theme';
 
 interface WordSummaryProps {
-  word: SavedWord;
+  word: Pick<SavedWord, 'thai' | 'romanisation' | 'meaning'>;
   style: StyleProp<ViewStyle>;
 }
 
