@@ -31,7 +31,7 @@ test("the lemma's other meanings are listed", async () => {
     ],
   });
 
-  expect(screen.getByText('brown · adjective')).toBeOnTheScreen();
+  expect(screen.getByText('adjective · brown')).toBeOnTheScreen();
 });
 
 test('"Open in lesson" plays the lesson from the source line', async () => {

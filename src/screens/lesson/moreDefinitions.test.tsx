@@ -26,7 +26,7 @@ test('"More definitions" shows senses, classifiers, examples and the credit', as
 
   expect(await screen.findByText('noun · coffee; coffee plant')).toBeOnTheScreen();
   expect(screen.getByText('แก้ว, ถ้วย')).toBeOnTheScreen();
-  expect(withinWordSheet().getByText('kɔ̌ɔ gaa-fɛɛ yen')).toBeOnTheScreen();
+  expect(withinWordSheet().getByText('kɔ̌ɔ gaa\u2011fɛɛ yen')).toBeOnTheScreen();
   expect(screen.getByText('Test dictionary')).toBeOnTheScreen();
 });
 

@@ -11,7 +11,7 @@ test('a line shows its Thai, romanisation, English and start time', async () => 
   await renderLesson();
 
   expect(screen.getByTestId('line-2')).toHaveTextContent(
-    /ขอกาแฟเย็น.*kɔ̌ɔ gaa-fɛɛ yen.*An iced coffee, please\..*0:05/,
+    /ขอกาแฟเย็น.*kɔ̌ɔ gaa\u2011fɛɛ yen.*An iced coffee, please\..*0:05/,
   );
 });
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranscriptSelector } from '../TranscriptStore';
-import { SenseList } from './SenseList';
 import { SheetSection } from './SheetSection';
 import type { DictionaryEntry } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { SenseList } from '@/vocab/SenseList';
 
 interface DictionaryDetailsProps {
   entry: DictionaryEntry;

@@ -7,11 +7,3 @@ export function orderSenses(lemma: Lemma, meaningIndex: number): Sense[] {
   const fittingSenses = senses.splice(meaningIndex, 1);
   return [...fittingSenses, ...senses];
 }
-
-export function groupSensesByPos(senses: Sense[]): { pos: string; meanings: string[] }[] {
-  const partsOfSpeech = new Set(senses.map((sense) => sense.pos));
-  return Array.from(partsOfSpeech, (pos) => ({
-    pos,
-    meanings: senses.filter((sense) => sense.pos === pos).map((sense) => sense.meaning),
-  }));
-}

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { groupSensesByPos } from './senses';
+import type { Sense } from './listSenses';
 import { AppText } from '@/components/AppText';
-import type { Sense } from '@/vocab/listSenses';
 
 interface SenseListProps {
   senses: Sense[];
   scale: number;
+}
+
+function groupSensesByPos(senses: Sense[]): { pos: string; meanings: string[] }[] {
+  const partsOfSpeech = new Set(senses.map((sense) => sense.pos));
+  return Array.from(partsOfSpeech, (pos) => ({
+    pos,
+    meanings: senses.filter((sense) => sense.pos === pos).map((sense) => sense.meaning),
+  }));
 }
 
 /** One paragraph for each part of speech. */
