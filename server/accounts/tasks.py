@@ -1,5 +1,6 @@
 from celery import shared_task
 from django.core.mail import send_mail
+from django.core.management import call_command
 from django.template.loader import render_to_string
 from django.utils import timezone
 
@@ -22,3 +23,4 @@ def send_code_email(email: str, code: str, lifetime_minutes: int) -> None:
 def delete_expired_records() -> None:
     SignInCode.objects.filter(expires_at__lte=timezone.now()).delete()
     RequestCounter.objects.filter(expires_at__lte=timezone.now()).delete()
+    call_command("clearsessions")

@@ -1,4 +1,5 @@
 import pytest
+from django.contrib.sessions.models import Session
 
 from accounts.models import RequestCounter, SignInCode
 from accounts.tasks import delete_expired_records
@@ -24,6 +25,15 @@ def test_expired_counters_are_deleted(clock):
     delete_expired_records()
 
     assert not RequestCounter.objects.exists()
+
+
+def test_expired_admin_sessions_are_deleted(client, admin_user, clock):
+    client.force_login(admin_user)
+    clock.advance_time(days=15)
+
+    delete_expired_records()
+
+    assert not Session.objects.exists()
 
 
 def test_active_rate_limits_still_apply():
