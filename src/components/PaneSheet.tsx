@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, type Ref, useMemo } from 'react';
+import { type ReactNode, type Ref, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,8 +14,8 @@ import { useBackHandler } from '@/device/useBackHandler';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
 
 const ANIMATION_CONFIG = { duration: durationsMs.transition };
-// In a shorter pane the header scrolls away, because little else would fit below it.
-const MIN_PANE_HEIGHT_FOR_PINNED_HEADER = 240;
+// A header that leaves less for the content and the footer scrolls away with the content.
+const MIN_HEIGHT_BELOW_PINNED_HEADER = 200;
 
 interface PaneSheetProps {
   /** Names the sheet for screen readers. */
@@ -51,9 +51,13 @@ export function PaneSheet({
   useBackHandler(true, onClose);
   useAnnouncement(label);
 
-  const isHeaderPinned = paneHeight >= MIN_PANE_HEIGHT_FOR_PINNED_HEADER;
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const isHeaderPinned = height - bottomInset - headerHeight >= MIN_HEIGHT_BELOW_PINNED_HEADER;
   const headerRow = (
-    <View style={styles.header}>
+    <View
+      onLayout={({ nativeEvent }) => setHeaderHeight(Math.round(nativeEvent.layout.height))}
+      style={styles.header}
+    >
       {header}
       <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
     </View>

@@ -10,7 +10,7 @@ import { PressableSurface } from '@/components/PressableSurface';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 // A tile with its contour beside its text: the contour with the padding, and "Falling tone".
-const FIXED_TILE_WIDTH = 82;
+const FIXED_TILE_WIDTH = 62;
 const SCALED_TILE_WIDTH = 74;
 
 interface ToneTilesProps {
@@ -35,9 +35,9 @@ export function ToneTiles({ romanisation, scale = 1 }: ToneTilesProps): ReactNod
           aria-label={`${text}, ${tone} tone`}
           accessibilityHint="Opens the tone guide"
           onPress={() => navigation.navigate('ToneGuide', { tone })}
-          style={[styles.tile, isCompact ? styles.compactTile : styles.wideTile]}
+          style={[styles.tile, !isCompact && styles.wideTile]}
         >
-          <ToneContour tone={tone} width={isCompact ? 36 : 44} />
+          <ToneContour tone={tone} width={36} />
           <View style={isCompact && styles.compactText}>
             <AppText variant="syllable" color={tone} scale={scale}>
               {text}
@@ -57,13 +57,13 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     backgroundColor: colors.background,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.button,
   },
-  wideTile: { flexBasis: 0, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
-  compactTile: { paddingHorizontal: spacing.xs },
+  wideTile: { flexBasis: 0, flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.md },
   compactText: { alignItems: 'center' },
 }));
