@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, emulateDevice } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, setSwitch, test } from '../support/fixtures';
 import { findLesson, FREE_LESSON_TITLE, openLesson } from '../support/lesson';
@@ -60,6 +60,7 @@ test('Lessons without covers', async ({ page }) => {
   await page.goto('/');
   await waitForCatalog(page);
   await captureScreen(page, 'lessons-no-covers');
+  await emulateDevice(page, 'small');
   await page.getByRole('radio', { name: 'Advanced' }).click();
   await captureScreen(page, 'lessons-empty-level');
 });

@@ -24,7 +24,7 @@ export function WordHeading({
 }: WordHeadingProps): ReactNode {
   return (
     <>
-      <View style={styles.spellings}>
+      <View style={[styles.spellings, !isCompact && styles.regularSpellings]}>
         <ThaiText selectable role="heading" variant={isCompact ? 'thai' : 'thaiWord'} scale={scale}>
           {word.thai}
         </ThaiText>
@@ -52,5 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.md,
   },
+  // Stacked tone marks reach the top of the line.
+  regularSpellings: { paddingTop: spacing.sm },
   romanisation: { paddingBottom: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LEVEL_LABELS, LEVELS } from '../levels';
@@ -31,6 +31,13 @@ export function CatalogBrowser({ lessons, onRefresh }: CatalogBrowserProps): Rea
     [lessons, filter],
   );
 
+  // A narrow window cuts off the chip at one end of the row.
+  const filterScrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (filter === 'all') filterScrollViewRef.current?.scrollTo({ x: 0 });
+    if (filter === 'advanced') filterScrollViewRef.current?.scrollToEnd();
+  }, [filter]);
+
   function renderLessons(): ReactNode {
     if (!filteredLessons) return <CatalogSkeleton />;
     if (filteredLessons.length === 0) {
@@ -48,6 +55,7 @@ export function CatalogBrowser({ lessons, onRefresh }: CatalogBrowserProps): Rea
     <>
       <View>
         <ScrollView
+          ref={filterScrollViewRef}
           horizontal
           alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
