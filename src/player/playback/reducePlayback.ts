@@ -91,7 +91,7 @@ function handleEvent(transition: Transition, event: PlaybackEvent): void {
       state.suspension = { shouldResume: state.suspension?.shouldResume || isRunning(state) };
       return pausePlayback(transition);
     case 'resumed':
-      if (state.suspension?.shouldResume) startPlayback(transition);
+      if (state.suspension?.shouldResume && !state.hasEnded) startPlayback(transition);
       state.suspension = null;
       return;
     case 'optionsChanged':

@@ -134,6 +134,19 @@ describe('suspension', () => {
     expect(player.getPlayerState()).toBe(PLAYER_STATE_CODES.playing);
   });
 
+  test('does not restart a video that was played to its end meanwhile', () => {
+    const { controller, player } = loadTestVideo();
+    jest.advanceTimersByTime(1000);
+    controller.suspendPlayback();
+    controller.startPlayback();
+    jest.advanceTimersByTime(25_000);
+
+    controller.resumePlayback();
+    jest.advanceTimersByTime(500);
+
+    expect(player.getPlayerState()).toBe(PLAYER_STATE_CODES.ended);
+  });
+
   test('does not resume a video that was paused', () => {
     const { controller, player } = loadTestVideo();
     jest.advanceTimersByTime(1000);
