@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { type BillingSwitches, SLOW_CALL_DURATION_MS } from '../../../dev/fakes/fakeBilling';
 import { type Billing, unavailableBilling } from '../billing';
-import { advanceTime } from '@/testing/device';
+import { advanceTime, openDeepLink } from '@/testing/device';
 import { buildLesson } from '@/testing/factories';
 import { createFakeDependencies } from '@/testing/fakeDependencies';
 import { pressControl, renderApp } from '@/testing/renderApp';
@@ -52,6 +52,16 @@ test('Subscribe buys the selected plan', async () => {
   await pressControl('Subscribe');
 
   expect(store.getState().entitlement).toMatchObject({ active: true, plan: 'monthly' });
+});
+
+test('a purchase continues to a lesson that a link opened above the Paywall', async () => {
+  await renderApp({ lessons: [buildLesson({ isPreview: false })], url: 'siang://plus' });
+  await openDeepLink('siang://lessons/cafe');
+  await screen.findByText('$59.99 / year');
+
+  await pressControl('Subscribe');
+
+  expect(await screen.findByTestId('transcript')).toBeOnTheScreen();
 });
 
 test('a purchase continues to the requested lesson', async () => {
