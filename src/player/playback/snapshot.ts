@@ -12,6 +12,8 @@ export interface PlaybackSnapshot {
   engineKind: EngineKind | null;
   isPlaying: boolean;
   hasEnded: boolean;
+  /** No line is left to play, although the video may continue. */
+  hasFinishedLines: boolean;
   isLooping: boolean;
   isAutoplayBlocked: boolean;
   shadowingPhase: 'listening' | 'speaking' | null;
@@ -22,6 +24,7 @@ export interface PlaybackSnapshot {
 
 export function buildSnapshot(state: PlaybackState): PlaybackSnapshot {
   const isInGap = isBeforeFirstLine(state) || (state.isLineFinished && !state.lineStop);
+  const isLastLineFinished = state.isLineFinished && state.lineIndex === state.lines.length - 1;
   const isPlaying = state.hasStarted && isRunning(state);
   const isShadowing = isPlaying && state.options.practiceMode === 'shadowing';
   const shadowingTurn = state.lineStop?.kind === 'turn' ? state.lineStop : null;
@@ -32,6 +35,7 @@ export function buildSnapshot(state: PlaybackState): PlaybackSnapshot {
     engineKind: state.engineKind,
     isPlaying,
     hasEnded: state.hasEnded,
+    hasFinishedLines: state.hasEnded || isLastLineFinished,
     isLooping: state.isLooping,
     isAutoplayBlocked: state.isAutoplayBlocked,
     shadowingPhase: isShadowing ? shadowingPhase : null,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CreatorCredit } from './CreatorCredit';
 import { findNextPart } from './findNextPart';
 import { useOpenLesson } from './LessonContext';
+import type { Lesson } from '@/api/types';
 import { useLessons } from '@/catalog/useLessons';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -13,8 +14,17 @@ import { formatCount } from '@/components/formatCount';
 import { IconTile } from '@/components/IconTile';
 import { useAnnouncement } from '@/device/useAnnouncement';
 import { usePlayback, usePlaybackSelector } from '@/player/PlaybackContext';
+import { useAppSelector } from '@/store/hooks';
+import { useEntitlementStatus } from '@/subscription/useEntitlement';
+import { isLessonLocked } from '@/subscription/useLessonAccess';
 import { spacing } from '@/theme';
 import { useTranscriptSelector } from '@/transcript/TranscriptStore';
+import type { SavedWord } from '@/vocab/savedWord';
+import { selectWordsByLemmaId } from '@/vocab/selectors';
+
+function isNewWord(word: SavedWord | undefined): boolean {
+  return word?.status === 'review' && word.logs.length === 0;
+}
 
 /** Follows the last line: what to do next, and the creator's credit. */
 export function LessonEnd(): ReactNode {
@@ -22,18 +32,33 @@ export function LessonEnd(): ReactNode {
   const { lesson, lines } = useOpenLesson();
   const { lessons = [] } = useLessons();
   const { seekToLine } = usePlayback();
-  const hasEnded = usePlaybackSelector((playback) => playback.hasEnded);
+  const hasFinishedLines = usePlaybackSelector((playback) => playback.hasFinishedLines);
   const lemmaIds = useTranscriptSelector((state) => state.savedLemmaIds);
+  const wordsByLemmaId = useAppSelector(selectWordsByLemmaId);
+  const entitlementStatus = useEntitlementStatus();
+  const newLemmaIds = lemmaIds.filter((lemmaId) => isNewWord(wordsByLemmaId.get(lemmaId)));
   const nextPart = findNextPart(lesson, lessons);
-  const hasSavedWords = lemmaIds.length > 0;
-  const title = hasEnded ? 'Lesson complete' : 'End of the lesson';
-  useAnnouncement(hasEnded ? title : undefined);
+  const hasNewWords = newLemmaIds.length > 0;
+  const title = hasFinishedLines ? 'Lesson complete' : 'End of the lesson';
+  useAnnouncement(hasFinishedLines ? title : undefined);
+
+  function openNextPart(part: Lesson): void {
+    // The second tap of a double tap would push a second route.
+    if (!navigation.isFocused()) return;
+    const params = { lessonId: part.id };
+    // A locked part is pushed, so that closing its Paywall returns to this lesson.
+    navigation.dispatch(
+      isLessonLocked(part, entitlementStatus)
+        ? StackActions.push('Lesson', params)
+        : StackActions.replace('Lesson', params),
+    );
+  }
 
   return (
     <View style={styles.footer}>
       <Card>
         <View style={styles.summary}>
-          <IconTile icon={hasEnded ? 'checkmark-circle' : 'flag-outline'} />
+          <IconTile icon={hasFinishedLines ? 'checkmark-circle' : 'flag-outline'} />
           <View style={styles.text}>
             <AppText role="heading" variant="sectionTitle">
               {title}
@@ -46,11 +71,11 @@ export function LessonEnd(): ReactNode {
           </View>
         </View>
         <View style={styles.actions}>
-          {hasSavedWords && (
+          {hasNewWords && (
             <Button
-              label={`Review ${formatCount(lemmaIds.length, 'new word')}`}
+              label={`Review ${formatCount(newLemmaIds.length, 'new word')}`}
               icon="albums-outline"
-              onPress={() => navigation.navigate('ReviewSession', { lemmaIds })}
+              onPress={() => navigation.navigate('ReviewSession', { lemmaIds: newLemmaIds })}
               style={styles.action}
             />
           )}
@@ -58,10 +83,8 @@ export function LessonEnd(): ReactNode {
             <Button
               label="Next part"
               icon="play-forward-outline"
-              variant={hasSavedWords ? 'secondary' : 'primary'}
-              onPress={() =>
-                navigation.dispatch(StackActions.replace('Lesson', { lessonId: nextPart.id }))
-              }
+              variant={hasNewWords ? 'secondary' : 'primary'}
+              onPress={() => openNextPart(nextPart)}
               style={styles.action}
             />
           ) : (

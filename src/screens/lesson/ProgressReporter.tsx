@@ -13,7 +13,7 @@ export interface ProgressCallbacks {
 export function ProgressReporter({ onProgress, onComplete }: ProgressCallbacks): null {
   const { lines } = useOpenLesson();
   const activeLineIndex = usePlaybackSelector((playback) => playback.activeLineIndex);
-  const hasEnded = usePlaybackSelector((playback) => playback.hasEnded);
+  const hasFinishedLines = usePlaybackSelector((playback) => playback.hasFinishedLines);
 
   const reportProgress = useEffectEvent((lineIndex: number) =>
     onProgress?.({ lineIndex, lineCount: lines.length, startMs: lines[lineIndex]?.startMs ?? 0 }),
@@ -24,8 +24,8 @@ export function ProgressReporter({ onProgress, onComplete }: ProgressCallbacks):
     if (activeLineIndex !== null) reportProgress(activeLineIndex);
   }, [activeLineIndex]);
   useEffect(() => {
-    if (hasEnded) reportCompletion();
-  }, [hasEnded]);
+    if (hasFinishedLines) reportCompletion();
+  }, [hasFinishedLines]);
 
   return null;
 }

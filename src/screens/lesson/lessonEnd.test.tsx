@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { findNextPart } from './findNextPart';
 import { buildLesson } from '@/testing/factories';
 import { advanceSeconds, pressWord, renderLesson } from '@/testing/lesson';
 import { pressControl } from '@/testing/renderApp';
+import { answerCard } from '@/testing/review';
 import { buildSavedWord } from '@/testing/wordFactories';
 
 const PART_1 = buildLesson({ seriesId: 'market', part: 1 });
@@ -17,6 +18,17 @@ test('the lesson is complete when the video ends', async () => {
 
   expect(screen.getByText('Lesson complete')).toBeOnTheScreen();
   expect(store.getState().progress.completedLessonIds).toEqual(['cafe']);
+});
+
+test('the last line completes a lesson whose video continues', async () => {
+  const { store } = await renderLesson({ lessons: [buildLesson({ durationSec: 60 })] });
+
+  await advanceSeconds(22);
+
+  expect(store.getState().progress).toMatchObject({
+    completedLessonIds: ['cafe'],
+    resumePoints: [],
+  });
 });
 
 test('the active line is reported as progress', async () => {
@@ -52,6 +64,27 @@ test('a locked next part opens the Paywall', async () => {
   expect(await screen.findByLabelText(/^Restore/)).toBeOnTheScreen();
 });
 
+test('closing the Paywall of a locked next part returns to the lesson', async () => {
+  await renderLesson({ lessons: [PART_1, { ...PART_3, isPreview: false }] });
+  await pressControl('Next part');
+
+  await pressControl('Close');
+
+  expect(screen.getByTestId('transcript')).toBeOnTheScreen();
+});
+
+test('a double tap on a locked next part opens one Paywall', async () => {
+  await renderLesson({ lessons: [PART_1, { ...PART_3, isPreview: false }] });
+  const nextPartButton = screen.getByLabelText('Next part');
+
+  await pressControl('Next part');
+  fireEvent.press(nextPartButton);
+
+  expect(await screen.findAllByLabelText('Restore', { includeHiddenElements: true })).toHaveLength(
+    1,
+  );
+});
+
 test('"Watch again" restarts a lesson that has no next part', async () => {
   await renderLesson();
   await advanceSeconds(22);
@@ -72,6 +105,20 @@ test('the review at the end has only the words saved in this visit', async () =>
 
   expect(await screen.findByText('wǎan')).toBeOnTheScreen();
   expect(screen.queryByTestId('transcript')).not.toBeOnTheScreen();
+});
+
+test('a reviewed word is not offered for review again', async () => {
+  await renderLesson();
+  await pressControl('Select');
+  await pressWord(3, 'หวาน');
+  await pressControl('Save 1 word');
+  await pressControl('Review 1 new word');
+  await answerCard('Good');
+
+  await pressControl('Close review');
+
+  expect(screen.getByText('5 lines · 1 word saved')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Review 1 new word')).not.toBeOnTheScreen();
 });
 
 test("the credit opens the creator's page", async () => {
