@@ -128,7 +128,7 @@ for (const layout of ['Folded', 'Tabletop']) {
   });
 }
 
-test('a review of a lesson’s words when none is due', async ({ page }) => {
+async function saveWordAndScrollToEnd(page: Page) {
   await openPausedLesson(page, 'phone');
   await tapWord(page, 2, 'กาแฟ');
   await getWordSheet(page).getByLabel('Save').click();
@@ -137,11 +137,18 @@ test('a review of a lesson’s words when none is due', async ({ page }) => {
     await page.getByTestId('transcript').evaluate((list) => list.scrollBy(0, 900));
     await expect(page.getByLabel('Review 1 new word')).toBeInViewport({ timeout: 500 });
   }).toPass();
+}
+
+test('a review of a lesson’s words', async ({ page }) => {
+  await saveWordAndScrollToEnd(page);
   await clickButton(page, 'Review 1 new word');
   await answerCard(page, 'Good');
   await captureScreen(page, 'review-summary-one-card', ['small', 'phone']);
-  await clickButton(page, 'Done');
+});
 
+test('a review of a lesson’s words after the clock is set back', async ({ page }) => {
+  await saveWordAndScrollToEnd(page);
+  await page.clock.setSystemTime('2020-01-01');
   await clickButton(page, 'Review 1 new word');
   await expect(page.getByText('None of these words is due')).toBeVisible();
   await captureScreen(page, 'review-none-due');

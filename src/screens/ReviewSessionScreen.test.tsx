@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
-import { advanceTime, pressAndroidBack, setAppState } from '@/testing/device';
+import { advanceTime, openDeepLink, pressAndroidBack, setAppState } from '@/testing/device';
 import { pressWord, renderLesson } from '@/testing/lesson';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { answerCard, pressGuardedControl, revealCard, startReview } from '@/testing/review';
@@ -51,6 +51,7 @@ test('the front has the Thai, its romanisation and its tones, and no English', a
 
 test('a tap on the card reveals the meaning, the source line and the note', async () => {
   await renderSession();
+  await advanceTime(1000);
 
   fireEvent.press(screen.getByText('กาแฟ'));
 
@@ -84,6 +85,15 @@ test('a grade gives one haptic', async () => {
   await answerCard('Hard');
 
   expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap on "Start review" leaves the first card hidden', async () => {
+  await renderSession();
+
+  await advanceTime(150);
+  fireEvent.press(screen.getByText('กาแฟ'));
+
+  expect(screen.queryByText('coffee')).toBeNull();
 });
 
 test('a double tap on the reveal button gives no grade', async () => {
@@ -191,12 +201,12 @@ describe('from the end of a lesson', () => {
     expect(screen.getByText('1 of 1')).toBeOnTheScreen();
   });
 
-  test('a second session does not repeat the graded words', async () => {
+  test('a session whose only word is marked known says that none is due', async () => {
     await reviewNewWord();
-    await answerCard('Good');
-    await pressGuardedControl('Done');
+    await openDeepLink(`siang://vocab/${encodeURIComponent('กาแฟ')}`);
+    await pressControl('Mark known');
 
-    await pressControl('Review 1 new word');
+    await pressControl('Back');
 
     expect(screen.getByText('None of these words is due for review.')).toBeOnTheScreen();
   });

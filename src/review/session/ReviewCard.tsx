@@ -3,6 +3,7 @@ import { Pressable, type ScrollView, View } from 'react-native';
 
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ScrollCard } from '@/components/ScrollCard';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, spacing, useIsWideWindow } from '@/theme';
@@ -36,33 +37,36 @@ export function ReviewCard({ word, isRevealed, onReveal }: ReviewCardProps): Rea
     ? [styles.frontPane, { minHeight: viewportHeight }]
     : styles.front;
   return (
-    <ScrollCard
-      ref={scrollViewRef}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-    >
-      {/* Screen readers reach the card's parts separately and use the reveal button below it. */}
-      <Pressable
-        accessible={false}
-        onPress={onReveal}
-        style={[styles.faces, isWideWindow && styles.row]}
+    <DoubleTapGuard style={styles.fill}>
+      <ScrollCard
+        ref={scrollViewRef}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
-        <View style={frontStyle}>
-          <CardFront word={word} scale={textScale} />
-        </View>
-        {isRevealed && (
-          <View
-            onLayout={({ nativeEvent }) => setBackTop(nativeEvent.layout.y)}
-            style={isWideWindow ? styles.backPane : styles.back}
-          >
-            <CardBack word={word} scale={textScale} />
+        {/* Screen readers reach the card's parts separately and use the reveal button below it. */}
+        <Pressable
+          accessible={false}
+          onPress={onReveal}
+          style={[styles.faces, isWideWindow && styles.row]}
+        >
+          <View style={frontStyle}>
+            <CardFront word={word} scale={textScale} />
           </View>
-        )}
-      </Pressable>
-    </ScrollCard>
+          {isRevealed && (
+            <View
+              onLayout={({ nativeEvent }) => setBackTop(nativeEvent.layout.y)}
+              style={isWideWindow ? styles.backPane : styles.back}
+            >
+              <CardBack word={word} scale={textScale} />
+            </View>
+          )}
+        </Pressable>
+      </ScrollCard>
+    </DoubleTapGuard>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
   faces: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   front: { flexGrow: 3, justifyContent: 'center', padding: spacing.md },
