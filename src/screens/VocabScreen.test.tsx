@@ -137,3 +137,15 @@ test('a wide window shows the pressed word beside the list', async () => {
   expect(screen.getByRole('button', { name: /^กาแฟ/ })).toBeSelected();
   expect(screen.getByText('Some coffee, please.')).toBeOnTheScreen();
 });
+
+test('a word stays open beside the list when its edited note no longer matches', async () => {
+  setWindowSize({ width: 829, height: 690 });
+  await renderApp({ url: VOCAB_URL, words: [{ ...coffee, note: 'morning' }, ice] });
+  typeQuery('morning');
+  await pressControl(/^กาแฟ/);
+
+  fireEvent.changeText(screen.getByLabelText('Your note'), 'evening');
+  await advanceTime(5000);
+
+  expect(screen.getByLabelText('Your note')).toHaveDisplayValue('evening');
+});

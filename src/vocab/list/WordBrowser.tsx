@@ -4,10 +4,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { WordDetail } from '../detail/WordDetail';
 import type { SavedWord } from '../savedWord';
+import { selectWord } from '../selectors';
 import { NoMatchState } from './NoMatchState';
 import { SearchControls } from './SearchControls';
 import { useWordSearch } from './useWordSearch';
 import { WordList } from './WordList';
+import { useAppSelector } from '@/store/hooks';
 import { spacing, useIsWideWindow } from '@/theme';
 
 /** The searchable list of saved words. A wide window shows the selected word beside it. */
@@ -16,15 +18,15 @@ export function WordBrowser(): ReactNode {
   const isWideWindow = useIsWideWindow();
   const search = useWordSearch();
   const { matchingWords } = search;
-  const [selectedLemmaId, setSelectedLemmaId] = useState<string>();
-  const selectedWord = isWideWindow
-    ? (matchingWords.find((word) => word.lemmaId === selectedLemmaId) ?? matchingWords[0])
-    : undefined;
+  const [openedLemmaId, setOpenedLemmaId] = useState('');
+  // Read from the store, so that an edit that ends the word's match does not close it.
+  const openedWord = useAppSelector((state) => selectWord(state, openedLemmaId));
+  const selectedWord = isWideWindow ? (openedWord ?? matchingWords[0]) : undefined;
 
   const openWord = useCallback(
     ({ lemmaId }: SavedWord) => {
       Keyboard.dismiss();
-      setSelectedLemmaId(lemmaId);
+      setOpenedLemmaId(lemmaId);
       if (!isWideWindow) navigation.navigate('WordDetail', { lemmaId });
     },
     [isWideWindow, navigation],
@@ -42,7 +44,7 @@ export function WordBrowser(): ReactNode {
           )}
         </View>
         {selectedWord && (
-          <View style={styles.pane}>
+          <View style={styles.pane} onTouchStart={() => setOpenedLemmaId(selectedWord.lemmaId)}>
             <WordDetail key={selectedWord.lemmaId} word={selectedWord} layout="oneColumn" />
           </View>
         )}
