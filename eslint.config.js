@@ -31,9 +31,16 @@ module.exports = defineConfig([
   globalIgnores(['artifacts', '**/dist', '**/.expo', 'server/.venv', 'server/staticfiles']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     rules: {
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // TypeScript checks these, and they parse every imported package.
       'import/default': 'off',
       'import/namespace': 'off',

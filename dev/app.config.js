@@ -1,4 +1,5 @@
 const path = require('node:path');
+
 const { getConfig } = require('expo/config');
 
 const { exp: productionConfig } = getConfig(path.resolve(__dirname, '..'), {

@@ -1,9 +1,10 @@
-import { secureTokenStorage } from '@/account/tokenStorage';
-import type { AppDependencies } from '@/dependencies';
-import { deviceFiles } from '@/device/deviceFiles';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+
+import { secureTokenStorage } from '@/account/tokenStorage';
+import type { AppDependencies } from '@/dependencies';
+import { deviceFiles } from '@/device/deviceFiles';
 
 import { buildSwitchedApiScript } from './fakes/player/switchedPlayerApi';
 import { withSwitchedProcess } from './fakes/player/withSwitchedProcess';

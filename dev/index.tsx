@@ -1,8 +1,9 @@
-import { App } from '@/App';
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+
+import { App } from '@/App';
 
 import { developmentDependencies } from './dependencies';
 import { switchedHttpAdapter } from './fakes/switchedHttpAdapter';

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { buildLesson } from '@/testing/factories';
+
 import { API_URL } from './support/environment';
 import { expect, runManageCommand, test } from './support/fixtures';
 import { expectActiveLine, FREE_LESSON_TITLE, getLine, tapWord } from './support/lesson';
-import { buildLesson } from '@/testing/factories';
 
 const NEW_LESSON_TITLE = 'A second coffee';
 

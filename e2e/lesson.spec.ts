@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { Lesson, Transcript } from '@/api/types';
+
 import { type DeviceName, emulateDevice } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 import {
@@ -10,7 +12,6 @@ import {
   openLesson,
   tapWord,
 } from './support/lesson';
-import type { Lesson, Transcript } from '@/api/types';
 
 const LINE_2_START_MS = 5480;
 

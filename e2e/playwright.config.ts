@@ -1,10 +1,11 @@
 import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from '../dev/scripts/environment';
 import { DEVICES } from './support/captureScreen';
 import { getChromiumOptions } from './support/chromium';
 import { API_URL, APP_URL, ARTIFACTS_DIRECTORY } from './support/environment';
+import { ROOT_DIRECTORY } from '../dev/scripts/environment';
 
 export default defineConfig({
   outputDir: path.join(ARTIFACTS_DIRECTORY, 'playwright'),

@@ -1,8 +1,9 @@
+import { buildSavedWord } from '@/testing/wordFactories';
+
 import { emulateDevice } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 import { clickButton } from './support/review';
 import { openAppWithData } from './support/storedData';
-import { buildSavedWord } from '@/testing/wordFactories';
 
 const dueWord = buildSavedWord({ dueAt: '2020-01-01T00:00:00.000Z' });
 

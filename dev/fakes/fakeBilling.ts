@@ -1,7 +1,8 @@
+import { addDays } from 'date-fns/addDays';
+
 import { type Billing, BillingError } from '@/subscription/billing';
 import { buildInactiveEntitlement, type Entitlement } from '@/subscription/entitlement';
 import { TRIAL_DAY_COUNT } from '@/subscription/planTerms';
-import { addDays } from 'date-fns/addDays';
 
 import type { Switches } from '../panel/switchDefinitions';
 

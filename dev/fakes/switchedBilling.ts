@@ -1,9 +1,10 @@
-import { BILLING_QUERY_KEY } from '@/subscription/useEntitlement';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getSwitches, updateSwitches, useSwitches } from '../panel/switches';
+import { BILLING_QUERY_KEY } from '@/subscription/useEntitlement';
+
 import { createFakeBilling } from './fakeBilling';
+import { getSwitches, updateSwitches, useSwitches } from '../panel/switches';
 
 export const switchedBilling = createFakeBilling({
   getSwitches,

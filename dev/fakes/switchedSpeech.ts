@@ -1,7 +1,7 @@
 import { deviceSpeech, type Speech } from '@/pronunciation/speech';
 
-import { getSwitches } from '../panel/switches';
 import { createSimulatedSpeech, speechWithoutThaiVoice } from './simulatedSpeech';
+import { getSwitches } from '../panel/switches';
 
 const SPEECH_BY_SWITCH_VALUE = {
   device: deviceSpeech,

@@ -1,3 +1,7 @@
+import { useReactQueryDevTools } from '@dev-plugins/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { Fragment, type ReactNode, useState } from 'react';
+
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { Dialog } from '@/components/Dialog';
@@ -5,13 +9,10 @@ import { Icon } from '@/components/Icon';
 import { PressableSurface } from '@/components/PressableSurface';
 import { SectionLabel } from '@/components/SectionLabel';
 import { createThemedStyles, radii } from '@/theme';
-import { useReactQueryDevTools } from '@dev-plugins/react-query';
-import { useQueryClient } from '@tanstack/react-query';
-import { Fragment, type ReactNode, useState } from 'react';
 
-import { useSubscriptionSwitch } from '../fakes/switchedBilling';
 import { SWITCH_DEFINITIONS, SWITCH_NAMES } from './switchDefinitions';
 import { updateSwitches, useSwitches } from './switches';
+import { useSubscriptionSwitch } from '../fakes/switchedBilling';
 
 /** A handle on the left edge that opens the switches of the fakes. */
 export function DevelopmentPanel(): ReactNode {

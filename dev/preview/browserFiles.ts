@@ -1,6 +1,7 @@
-import type { Files } from '@/device/files';
 import { getDocumentAsync } from 'expo-document-picker';
 import { clear, del, get, keys, set } from 'idb-keyval';
+
+import type { Files } from '@/device/files';
 
 /** Files for the browser preview: IndexedDB for storage, and a download for sharing. */
 export const browserFiles: Files = {

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { buildEntitlement, buildLesson } from '@/testing/factories';
+import { buildSavedWord } from '@/testing/wordFactories';
+
 import { captureScreen, emulateDevice } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, setSwitch, test } from '../support/fixtures';
 import { findLesson, FREE_LESSON_TITLE, openLesson } from '../support/lesson';
 import { openAppWithData } from '../support/storedData';
-import { buildEntitlement, buildLesson } from '@/testing/factories';
-import { buildSavedWord } from '@/testing/wordFactories';
 
 const LESSONS_URL = `${API_URL}/lessons`;
 

@@ -1,10 +1,11 @@
+import { TEST_NOW } from '@/testing/factories';
+import { buildReviewLog, buildSavedWord } from '@/testing/wordFactories';
+
 import { captureScreen, type DeviceName, emulateDevice } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { answerCard, clickButton } from '../support/review';
 import { getTimestamp, SAMPLE_WORDS } from '../support/sampleWords';
 import { openAppWithData } from '../support/storedData';
-import { TEST_NOW } from '@/testing/factories';
-import { buildReviewLog, buildSavedWord } from '@/testing/wordFactories';
 
 const CARD_DEVICES: DeviceName[] = ['small', 'phone', 'phoneLandscape', 'unfolded'];
 

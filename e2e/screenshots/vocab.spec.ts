@@ -1,9 +1,10 @@
+import { TEST_NOW } from '@/testing/factories';
+
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { SAMPLE_WORDS } from '../support/sampleWords';
 import { openAppWithData } from '../support/storedData';
 import { swipeLeft } from '../support/swipeLeft';
-import { TEST_NOW } from '@/testing/factories';
 
 test.use({ timezoneId: 'UTC' });
 test.beforeEach(({ page }) => page.clock.install({ time: TEST_NOW }));

@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
+
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { APP_URL, e2eEnvironment } from './environment';
+import { buildStorageItems, type StoredData } from './storedData';
 import {
   SWITCH_DEFINITIONS,
   type Switches,
@@ -8,8 +11,6 @@ import {
   type SwitchName,
 } from '../../dev/panel/switchDefinitions';
 import { PYTHON_PATH, ROOT_DIRECTORY } from '../../dev/scripts/environment';
-import { APP_URL, e2eEnvironment } from './environment';
-import { buildStorageItems, type StoredData } from './storedData';
 
 export { expect };
 

@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { API_URL } from './environment';
 import type { Lesson } from '@/api/types';
+
+import { API_URL } from './environment';
 
 export const FREE_LESSON_TITLE = 'Ordering at a café';
 

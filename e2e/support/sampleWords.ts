@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+
 import { TEST_NOW } from '@/testing/factories';
 import { buildReviewLog, buildSavedWord } from '@/testing/wordFactories';
 import type { SavedWord } from '@/vocab/savedWord';

@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { expect, type Page } from '@playwright/test';
 
 import { MAIL_DIRECTORY } from './environment';

@@ -1,8 +1,8 @@
 // Playwright's web server: a newly seeded database, a static preview and the real services.
 import { rmSync } from 'node:fs';
 
-import { runOrExit, runServices } from '../../dev/scripts/services';
 import { e2eEnvironment, RUN_DIRECTORY } from './environment';
+import { runOrExit, runServices } from '../../dev/scripts/services';
 
 const { API_PORT, EXPO_PORT } = e2eEnvironment;
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import type { Progress } from '@/catalog/progressSlice';
 import type { Settings } from '@/settings/settingsSlice';
 import type { Entitlement } from '@/subscription/entitlement';

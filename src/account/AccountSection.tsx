@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { selectAccount } from './accountSlice';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { useSignOut } from './useSignOut';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { useAppSelector } from '@/store/hooks';
 import { RestoreRow } from '@/subscription/RestoreRow';
+
+import { selectAccount } from './accountSlice';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { useSignOut } from './useSignOut';
 
 export function AccountSection(): ReactNode {
   const navigation = useNavigation();

@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { signedOut } from './accountSlice';
-import { useAccountApi } from './useAccountApi';
 import { describeApiError, hasApiErrorCode } from '@/api/apiErrors';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -10,6 +8,9 @@ import { InlineAlert } from '@/components/InlineAlert';
 import { useShowToast } from '@/components/Toast';
 import { useDependencies } from '@/dependencies';
 import { useAppDispatch } from '@/store/hooks';
+
+import { signedOut } from './accountSlice';
+import { useAccountApi } from './useAccountApi';
 
 interface DeleteAccountDialogProps {
   email: string;

@@ -1,9 +1,10 @@
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 
-import { accountSchema } from './accountSlice';
 import type { Account, CodeRequest, CodeSent, Session, VerifyRequest } from '@/api/types';
 import { useApiClient } from '@/api/useApiClient';
+
+import { accountSchema } from './accountSlice';
 
 const codeSentSchema: z.ZodType<CodeSent> = z.object({ resendAfterSec: z.number() });
 const sessionSchema: z.ZodType<Session> = z.object({ token: z.string(), account: accountSchema });

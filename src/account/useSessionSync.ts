@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { selectAccount, signedOut } from './accountSlice';
-import { useAccountApi } from './useAccountApi';
 import { hasApiErrorCode } from '@/api/apiErrors';
 import { useShowToast } from '@/components/Toast';
 import { useDependencies } from '@/dependencies';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { selectAccount, signedOut } from './accountSlice';
+import { useAccountApi } from './useAccountApi';
 
 /** Deletes the token of a signed-out app, and signs out when the token is revoked or missing. */
 export function useSessionSync(): void {

@@ -1,8 +1,9 @@
-import { signedOut } from './accountSlice';
-import { useAccountApi } from './useAccountApi';
 import { useShowToast } from '@/components/Toast';
 import { useDependencies } from '@/dependencies';
 import { useAppDispatch } from '@/store/hooks';
+
+import { signedOut } from './accountSlice';
+import { useAccountApi } from './useAccountApi';
 
 /** Signs out on the device at once, whether or not the server can be reached. */
 export function useSignOut(): () => Promise<void> {

@@ -1,5 +1,6 @@
-import { openReconnectingSocket } from './reconnectingSocket';
 import { FakeSocket, getLatestSocket } from '@/testing/FakeSocket';
+
+import { openReconnectingSocket } from './reconnectingSocket';
 
 function openSocket() {
   return openReconnectingSocket('wss://api.example.com', { onOpen() {}, onMessage() {} });

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { readCachedCatalog, writeCachedCatalog } from './cache/cacheFiles';
-import { catalogSchema } from './cache/schemas';
 import type { Lesson } from '@/api/types';
 import { useApiClient } from '@/api/useApiClient';
 import { useDependencies } from '@/dependencies';
+
+import { readCachedCatalog, writeCachedCatalog } from './cache/cacheFiles';
+import { catalogSchema } from './cache/schemas';
 
 export const LESSONS_QUERY_KEY = ['lessons'];
 

@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { LESSONS_QUERY_KEY } from './useLessons';
 import { openReconnectingSocket } from '@/api/reconnectingSocket';
 import { useDependencies } from '@/dependencies';
 import { useIsOnline } from '@/device/connectivity';
 import { useIsForeground } from '@/device/foreground';
+
+import { LESSONS_QUERY_KEY } from './useLessons';
 
 /** A bulk edit sends one message for each lesson. */
 const REFRESH_DEBOUNCE_MS = 500;

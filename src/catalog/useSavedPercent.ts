@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { readCachedLemmaIds } from './cache/cacheFiles';
-import { getSavedPercent } from './lessonFacts';
 import { useDependencies } from '@/dependencies';
 import { useAppSelector } from '@/store/hooks';
 import { selectWordsByLemmaId } from '@/vocab/selectors';
+
+import { readCachedLemmaIds } from './cache/cacheFiles';
+import { getSavedPercent } from './lessonFacts';
 
 export function getLemmaIdsQueryKey(lessonId: string): string[] {
   return ['cachedLemmaIds', lessonId];

@@ -1,13 +1,14 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { readCachedTranscript, writeCachedTranscript } from './cache/cacheFiles';
-import { transcriptSchema } from './cache/schemas';
-import { getLemmaIdsQueryKey } from './useSavedPercent';
 import { hasApiErrorCode } from '@/api/apiErrors';
 import type { Lesson, Transcript } from '@/api/types';
 import { useApiClient } from '@/api/useApiClient';
 import { withTimeout } from '@/api/withTimeout';
 import { useDependencies } from '@/dependencies';
+
+import { readCachedTranscript, writeCachedTranscript } from './cache/cacheFiles';
+import { transcriptSchema } from './cache/schemas';
+import { getLemmaIdsQueryKey } from './useSavedPercent';
 
 /** After this, an outdated cached transcript is shown, and the download only updates the cache. */
 const UPDATE_TIMEOUT_MS = 1500;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { AppText } from './AppText';
 
 interface BadgeProps {
   label: string;

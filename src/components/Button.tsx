@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
 import {
   BUTTON_HEIGHT,
   type ColorName,
@@ -14,6 +11,10 @@ import {
   spacing,
   useColors,
 } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
 

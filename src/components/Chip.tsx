@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 
 const CHIP_HEIGHT = 36;
 export const CHIP_HIT_SLOP = (MIN_TOUCH_TARGET - CHIP_HEIGHT) / 2;

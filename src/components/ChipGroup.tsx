@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, CHIP_HIT_SLOP } from './Chip';
 import { spacing } from '@/theme';
+
+import { Chip, CHIP_HIT_SLOP } from './Chip';
 
 export interface ChipOption<Value> {
   value: Value;

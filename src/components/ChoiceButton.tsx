@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
 import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+
+import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
 
 export const CHOICE_BUTTON_HEIGHT = 64;
 

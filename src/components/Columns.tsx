@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScreenScrollView } from './ScreenScrollView';
 import { spacing, useIsWideWindow } from '@/theme';
+
+import { ScreenScrollView } from './ScreenScrollView';
 
 /** Its Column children are side by side in a wide window and stacked in a narrow one. */
 export function Columns({ children }: { children: ReactNode }): ReactNode {

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createThemedStyles, spacing } from '@/theme';
+
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { createThemedStyles, spacing } from '@/theme';
 
 interface DialogProps {
   title: string;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { spacing } from '@/theme';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { EmptyState } from './EmptyState';
 import { createThemedStyles } from '@/theme';
+
+import { EmptyState } from './EmptyState';
 
 /** An EmptyState that fills the window, for failures outside the navigator. */
 export function FullScreenMessage(props: ComponentProps<typeof EmptyState>): ReactNode {

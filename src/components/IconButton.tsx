@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows } from '@/theme';
+
 import { Icon, type IconName } from './Icon';
 import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows } from '@/theme';
 
 interface IconButtonProps extends Omit<PressableSurfaceProps, 'children'> {
   icon: IconName;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { createThemedStyles, MIN_TOUCH_TARGET } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;

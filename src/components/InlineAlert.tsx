@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { AppText, type AppTextProps } from './AppText';
 import { useAnnouncement } from '@/device/useAnnouncement';
+
+import { AppText, type AppTextProps } from './AppText';
 
 interface InlineAlertProps extends Pick<AppTextProps, 'align' | 'color'> {
   message: string;

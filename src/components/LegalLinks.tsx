@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TextLink } from './TextLink';
 import { useLegalUrls } from '@/api/useLegalUrls';
 import { spacing } from '@/theme';
+
+import { TextLink } from './TextLink';
 
 export function LegalLinks(): ReactNode {
   const { termsUrl, privacyUrl } = useLegalUrls();

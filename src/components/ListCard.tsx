@@ -1,9 +1,10 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { Card } from './Card';
 import { Divider } from './Divider';
-import { spacing } from '@/theme';
 
 /** A card with a divider between its children, which are usually ListRows. */
 export function ListCard({ children }: { children: ReactNode }): ReactNode {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useIsWideWindow } from '@/theme';
+
 import { Column, Columns } from './Columns';
 import { ListCard } from './ListCard';
-import { useIsWideWindow } from '@/theme';
 
 /** A ListCard, or in a wide window two that each hold half of the rows. */
 export function ListColumns({ children: rows }: { children: ReactNode[] }): ReactNode {

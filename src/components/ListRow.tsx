@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface } from './PressableSurface';
-import { spacing } from '@/theme';
 
 interface ListRowProps {
   icon: IconName;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { ListCard } from './ListCard';
 import { SectionLabel } from './SectionLabel';
-import { spacing } from '@/theme';
 
 interface ListSectionProps {
   title: string;

@@ -7,11 +7,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './IconButton';
-import { ToastOutlet } from './Toast';
 import { useAnnouncement } from '@/device/useAnnouncement';
 import { useBackHandler } from '@/device/useBackHandler';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { ToastOutlet } from './Toast';
 
 const ANIMATION_CONFIG = { duration: durationsMs.transition };
 // A header that leaves less for the content and the footer scrolls away with the content.

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
-import { spacing } from '@/theme';
 
 interface ProgressHeaderProps {
   closeLabel: string;

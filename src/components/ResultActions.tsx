@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { Button } from './Button';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import { spacing } from '@/theme';
 
 interface ResultActionsProps {
   restartLabel: string;

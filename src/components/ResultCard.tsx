@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing, useIsShortWindow, useIsWideWindow } from '@/theme';
+
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { type Score, ScoreRing } from './ScoreRing';
-import { spacing, useIsShortWindow, useIsWideWindow } from '@/theme';
 
 const LARGE_WINDOW_RING_SCALE = 1.4;
 

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { AppText } from './AppText';
 import { useColors } from '@/theme';
+
+import { AppText } from './AppText';
 
 const SIZE = 112;
 const STROKE_WIDTH = 8;

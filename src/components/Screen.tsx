@@ -3,8 +3,9 @@ import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastOutlet } from './Toast';
 import { createThemedStyles, spacing } from '@/theme';
+
+import { ToastOutlet } from './Toast';
 
 interface ScreenProps {
   children: ReactNode;

@@ -1,8 +1,9 @@
 import type { ReactNode, RefAttributes } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
-import { Card } from './Card';
 import { radii, spacing } from '@/theme';
+
+import { Card } from './Card';
 
 /** A card that fills the screen between its header and footer, and scrolls its content. */
 export function ScrollCard({

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
-import { spacing } from '@/theme';
 
 interface StackHeaderProps {
   title: string;

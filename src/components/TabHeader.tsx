@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { spacing, useIsShortWindow } from '@/theme';
+
+import { AppText } from './AppText';
 
 interface TabHeaderProps {
   title: string;

@@ -1,11 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { BUTTON_HEIGHT, createThemedStyles, radii, spacing, typography, useColors } from '@/theme';
+
 import { MAX_SYSTEM_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { InlineAlert } from './InlineAlert';
 import { SectionLabel } from './SectionLabel';
-import { BUTTON_HEIGHT, createThemedStyles, radii, spacing, typography, useColors } from '@/theme';
 
 interface TextFieldProps extends TextInputProps {
   label: string;

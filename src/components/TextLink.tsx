@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_TARGET } from '@/theme';
+
 import { AppText, type AppTextProps } from './AppText';
 import { PressableSurface } from './PressableSurface';
 import { useOpenUrl } from './useOpenUrl';
-import { MIN_TOUCH_TARGET } from '@/theme';
 
 interface TextLinkProps extends Pick<AppTextProps, 'variant' | 'color'> {
   label: string;

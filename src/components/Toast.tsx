@@ -3,8 +3,9 @@ import { createContext, type ReactNode, use, useCallback, useEffect, useState } 
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { AppText } from './AppText';
 import { createThemedStyles, durationsMs, radii, READABLE_WIDTH, shadows, spacing } from '@/theme';
+
+import { AppText } from './AppText';
 
 const MIN_DURATION_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { PressableSurface } from './PressableSurface';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
+
+import { PressableSurface } from './PressableSurface';
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 18;

@@ -1,7 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
-import { deviceConnectivity } from './connectivity';
 import { returnToForeground } from '@/testing/device';
+
+import { deviceConnectivity } from './connectivity';
 
 /** Reports each of `connectionStates` for `durationMs`, and returns what the listener received. */
 function reportStates(connectionStates: boolean[], durationMs: number) {

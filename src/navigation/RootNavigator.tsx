@@ -5,9 +5,6 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 
-import { linking } from './linking';
-import type { RootStackParamList } from './routes';
-import { TabNavigator } from './TabNavigator';
 import { useUnfoldDetection } from '@/player/layout/useUnfoldDetection';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { CrashScreen } from '@/screens/CrashScreen';
@@ -19,6 +16,10 @@ import { ToneGuideScreen } from '@/screens/ToneGuideScreen';
 import { TonePracticeScreen } from '@/screens/TonePracticeScreen';
 import { WordDetailScreen } from '@/screens/WordDetailScreen';
 import { useColors } from '@/theme';
+
+import { linking } from './linking';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -5,7 +5,6 @@ import {
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TabParamList } from './routes';
 import { formatCount } from '@/components/formatCount';
 import { Icon, type IconName } from '@/components/Icon';
 import { playLightHaptic } from '@/device/haptics';
@@ -15,6 +14,8 @@ import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReviewScreen } from '@/screens/ReviewScreen';
 import { VocabScreen } from '@/screens/VocabScreen';
 import { spacing, typography, useColors, useIsShortWindow, useIsWideWindow } from '@/theme';
+
+import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
 const LANDSCAPE_TAB_BAR_HEIGHT = 45;

@@ -2,17 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useState, useSyncExternalStore } from 'react';
 
+import { useShowToast } from '@/components/Toast';
+import { useIsForeground } from '@/device/foreground';
+import { settingsChanged } from '@/settings/settingsSlice';
+import { useSetting } from '@/settings/useSetting';
+import { useAppDispatch } from '@/store/hooks';
+
 import {
   createPlaybackController,
   type PlaybackController,
 } from './playback/createPlaybackController';
 import type { PlaybackSnapshot } from './playback/snapshot';
 import type { PlaybackLine } from './playback/types';
-import { useShowToast } from '@/components/Toast';
-import { useIsForeground } from '@/device/foreground';
-import { settingsChanged } from '@/settings/settingsSlice';
-import { useSetting } from '@/settings/useSetting';
-import { useAppDispatch } from '@/store/hooks';
 
 interface PlaybackSource {
   lines: readonly PlaybackLine[];

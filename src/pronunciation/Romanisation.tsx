@@ -1,9 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { splitSyllables } from './paiboon';
 import { AppText, type AppTextProps } from '@/components/AppText';
 import { THAI_LINE_HEIGHT_RATIO, typography, useColors } from '@/theme';
+
+import { splitSyllables } from './paiboon';
 
 const THAI_SCRIPT_PATTERN = /[\u0E00-\u0E7F]/;
 const NON_BREAKING_HYPHEN = '\u2011';

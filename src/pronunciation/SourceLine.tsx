@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
-import { SpeakButton } from './SpeakButton';
 import { AppText } from '@/components/AppText';
 import { ThaiText } from '@/components/ThaiText';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { SpeakButton } from './SpeakButton';
 
 interface SourceLineProps {
   thai: string;

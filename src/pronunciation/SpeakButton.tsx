@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useSpeakThai } from './useSpeakThai';
 import { IconButton } from '@/components/IconButton';
+
+import { useSpeakThai } from './useSpeakThai';
 
 interface SpeakButtonProps {
   thai: string;

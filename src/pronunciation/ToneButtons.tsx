@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ToneContour } from './ToneContour';
-import { TONE_LABELS, TONES } from './tones';
 import type { Tone } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { ChoiceButton } from '@/components/ChoiceButton';
 import { createThemedStyles } from '@/theme';
+
+import { ToneContour } from './ToneContour';
+import { TONE_LABELS, TONES } from './tones';
 
 interface ToneButtonsProps {
   /** Makes the buttons a radio group. */

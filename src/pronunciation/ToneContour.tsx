@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 
-import { buildContourPath, CONTOUR_HEIGHT, CONTOUR_WIDTH } from './contours';
 import type { Tone } from '@/api/types';
 import { type ColorName, useColors } from '@/theme';
+
+import { buildContourPath, CONTOUR_HEIGHT, CONTOUR_WIDTH } from './contours';
 
 interface ToneContourProps {
   tone: Tone;

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { splitSyllables } from './paiboon';
-import { ToneContour } from './ToneContour';
-import { TONE_LABELS } from './tones';
 import { AppText } from '@/components/AppText';
 import { PressableSurface } from '@/components/PressableSurface';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { splitSyllables } from './paiboon';
+import { ToneContour } from './ToneContour';
+import { TONE_LABELS } from './tones';
 
 // A tile with its contour beside its text: the contour with the padding, and "Falling tone".
 const FIXED_TILE_WIDTH = 62;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Romanisation } from './Romanisation';
-import { SpeakButton } from './SpeakButton';
-import { getSpokenSpelling } from './spokenSpelling';
 import type { Lemma } from '@/api/types';
 import { ThaiText } from '@/components/ThaiText';
 import { spacing } from '@/theme';
+
+import { Romanisation } from './Romanisation';
+import { SpeakButton } from './SpeakButton';
+import { getSpokenSpelling } from './spokenSpelling';
 
 interface WordHeadingProps {
   word: Pick<Lemma, 'thai' | 'romanisation'>;

@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import type { SpeechOutcome } from './speech';
-import { NO_THAI_VOICE_MESSAGE, SPEECH_FAILED_MESSAGE } from './speechMessages';
 import { useShowToast } from '@/components/Toast';
 import { useDependencies } from '@/dependencies';
+
+import type { SpeechOutcome } from './speech';
+import { NO_THAI_VOICE_MESSAGE, SPEECH_FAILED_MESSAGE } from './speechMessages';
 
 interface ThaiSpeaker {
   speakThai: (text: string) => Promise<void>;

@@ -1,10 +1,11 @@
 // SpeakButton, SourceLine and ToneTiles, as Word detail shows them.
 import { screen, within } from '@testing-library/react-native';
 
-import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
 import { advanceTime } from '@/testing/device';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
 
 const ice = buildSavedWord({ thai: 'น้ำแข็ง', romanisation: 'nám-kɛ̌ng', meaning: 'ice' });
 

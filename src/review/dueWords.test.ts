@@ -1,5 +1,6 @@
-import { buildQueue, findDueWords, findNextDueAt } from './dueWords';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { buildQueue, findDueWords, findNextDueAt } from './dueWords';
 
 const NOW = new Date('2027-01-09T08:00:00Z');
 

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { gradeWord, undoGrade } from './grading';
 import { createFakeStorage } from '@/testing/fakeStorage';
 import { flushStorage, launchStore } from '@/testing/launchStore';
 import { buildReviewLogs, buildSavedWord, buildWordEntries } from '@/testing/wordFactories';
 import { GRADES } from '@/vocab/savedWord';
 import { selectWord, selectWords } from '@/vocab/selectors';
+
+import { gradeWord, undoGrade } from './grading';
 
 const NOW = new Date('2027-01-10T09:00:00Z');
 const coffee = buildSavedWord({ reps: 1, intervalDays: 1 });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
-import { scheduleReview } from './scheduleReview';
 import type { AppThunk } from '@/store/createAppStore';
 import { gradeUndone, wordGraded } from '@/vocab/actions';
 import type { Grade, ReviewLog, SavedWord } from '@/vocab/savedWord';
+
+import { scheduleReview } from './scheduleReview';
 
 export interface GradedCard {
   /** The word before the grade. */

@@ -1,6 +1,7 @@
-import { findNextDueAt } from './dueWords';
 import { formatDuePhrase } from '@/vocab/dueDates';
 import type { SavedWord } from '@/vocab/savedWord';
+
+import { findNextDueAt } from './dueWords';
 
 export function describeNextReview(words: readonly SavedWord[], now: Date): string {
   const nextDueAt = findNextDueAt(words);

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { scheduleReview } from './scheduleReview';
 import { buildSavedWord } from '@/testing/wordFactories';
 import { type Grade, GRADES, savedWordSchema } from '@/vocab/savedWord';
+
+import { scheduleReview } from './scheduleReview';
 
 const NOW = new Date('2027-01-09T08:00:00Z');
 const matureWord = buildSavedWord({ intervalDays: 10, ease: 2, reps: 4, lapses: 1 });

@@ -1,9 +1,10 @@
+import { buildSavedWord } from '@/testing/wordFactories';
+import type { SavedWord } from '@/vocab/savedWord';
+
 import { gradeWord } from './grading';
 import { ReviewCalendar } from './ReviewCalendar';
 import { scheduleReview } from './scheduleReview';
 import { getStatistics } from './statistics';
-import { buildSavedWord } from '@/testing/wordFactories';
-import type { SavedWord } from '@/vocab/savedWord';
 
 /** Noon UTC on that day of January 2027. */
 function getNoon(dayOfMonth: number): string {

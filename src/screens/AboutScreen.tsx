@@ -3,8 +3,6 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type AboutLink, CREDIT_LINKS, THIRD_PARTY_TERMS_LINKS } from './about/credits';
-import { LinkSection } from './about/LinkSection';
 import { useLegalUrls } from '@/api/useLegalUrls';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -12,6 +10,9 @@ import { Column, ColumnsScrollView } from '@/components/Columns';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { radii, spacing } from '@/theme';
+
+import { type AboutLink, CREDIT_LINKS, THIRD_PARTY_TERMS_LINKS } from './about/credits';
+import { LinkSection } from './about/LinkSection';
 
 function AppSummary(): ReactNode {
   return (

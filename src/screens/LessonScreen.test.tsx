@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import type { BillingSwitches } from '../../dev/fakes/fakeBilling';
 import { advanceTime, openDeepLink, returnToForeground } from '@/testing/device';
 import { buildLesson } from '@/testing/factories';
 import { renderLesson } from '@/testing/lesson';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { restartApp } from '@/testing/restartApp';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import type { BillingSwitches } from '../../dev/fakes/fakeBilling';
 
 const LESSON_URL = 'siang://lessons/cafe';
 const CONFIRM_MESSAGE = 'Connect to the internet to confirm your subscription';

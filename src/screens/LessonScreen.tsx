@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useState } from 'react';
 
-import { LessonNotice, PendingLesson } from './lesson/LessonNotice';
-import { LessonView } from './lesson/LessonView';
-import { UnlistedLesson } from './lesson/UnlistedLesson';
 import type { Lesson } from '@/api/types';
 import { lessonCompleted, lineReached, selectResumePoint } from '@/catalog/progressSlice';
 import { useLessons } from '@/catalog/useLessons';
@@ -13,6 +10,10 @@ import { useAppStore } from '@/store/hooks';
 import { CONFIRM_SUBSCRIPTION_MESSAGE } from '@/subscription/messages';
 import { Paywall } from '@/subscription/paywall/Paywall';
 import { useLessonAccess } from '@/subscription/useLessonAccess';
+
+import { LessonNotice, PendingLesson } from './lesson/LessonNotice';
+import { LessonView } from './lesson/LessonView';
+import { UnlistedLesson } from './lesson/UnlistedLesson';
 
 interface UnlockedLessonProps {
   lesson: Lesson;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { BrowseLessonsButton } from './BrowseLessonsButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
@@ -8,6 +7,8 @@ import { ReviewOverview } from '@/review/overview/ReviewOverview';
 import { useAppSelector } from '@/store/hooks';
 import { selectWordCount } from '@/vocab/selectors';
 import { VocabGate } from '@/vocab/VocabGate';
+
+import { BrowseLessonsButton } from './BrowseLessonsButton';
 
 export function ReviewScreen(): ReactNode {
   const hasWords = useAppSelector(selectWordCount) > 0;

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { speechWithoutThaiVoice } from '../../dev/fakes/simulatedSpeech';
 import { pressControl, renderApp } from '@/testing/renderApp';
+
+import { speechWithoutThaiVoice } from '../../dev/fakes/simulatedSpeech';
 
 async function renderGuide() {
   const { dependencies } = await renderApp({ url: 'siang://tones', isOnline: false });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
 import { setAppState } from '@/testing/device';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { pressGuardedControl } from '@/testing/review';
 import { buildSavedWord } from '@/testing/wordFactories';
 import { selectWords } from '@/vocab/selectors';
+
+import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
 
 const ice = buildSavedWord({ thai: 'น้ำแข็ง', romanisation: 'nám-kɛ̌ng', meaning: 'ice' });
 const horse = buildSavedWord({ thai: 'ม้า', romanisation: 'máa', meaning: 'horse' });

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { BrowseLessonsButton } from './BrowseLessonsButton';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -12,6 +11,8 @@ import { useHasThaiVoice } from '@/pronunciation/useHasThaiVoice';
 import { useAppSelector } from '@/store/hooks';
 import { selectWords } from '@/vocab/selectors';
 import { VocabGate } from '@/vocab/VocabGate';
+
+import { BrowseLessonsButton } from './BrowseLessonsButton';
 
 export function TonePracticeScreen(): ReactNode {
   const words = useAppSelector(selectWords);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { BrowseLessonsButton } from './BrowseLessonsButton';
 import { EmptyState } from '@/components/EmptyState';
 import { formatCount } from '@/components/formatCount';
 import { Screen } from '@/components/Screen';
@@ -10,6 +9,8 @@ import { WordBrowser } from '@/vocab/list/WordBrowser';
 import { WordListSkeleton } from '@/vocab/list/WordListSkeleton';
 import { selectWordCount } from '@/vocab/selectors';
 import { VocabGate } from '@/vocab/VocabGate';
+
+import { BrowseLessonsButton } from './BrowseLessonsButton';
 
 export function VocabScreen(): ReactNode {
   const wordCount = useAppSelector(selectWordCount);

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DAILY_GOAL_RANGE, settingsChanged } from './settingsSlice';
-import { useSetting } from './useSetting';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { useAppDispatch } from '@/store/hooks';
 import { createThemedStyles, radii } from '@/theme';
+
+import { DAILY_GOAL_RANGE, settingsChanged } from './settingsSlice';
+import { useSetting } from './useSetting';
 
 export function DailyGoalStepper(): ReactNode {
   const styles = useStyles();

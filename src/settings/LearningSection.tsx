@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { DailyGoalStepper } from './DailyGoalStepper';
-import { settingsChanged } from './settingsSlice';
-import { TextSizeSetting } from './TextSizeSetting';
-import { useSetting } from './useSetting';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { Toggle } from '@/components/Toggle';
 import { useAppDispatch } from '@/store/hooks';
+
+import { DailyGoalStepper } from './DailyGoalStepper';
+import { settingsChanged } from './settingsSlice';
+import { TextSizeSetting } from './TextSizeSetting';
+import { useSetting } from './useSetting';
 
 interface ToggleRowProps {
   name: 'focusDefault' | 'showRomanisation';

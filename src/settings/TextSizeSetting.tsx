@@ -2,13 +2,14 @@ import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { settingsChanged, TEXT_SCALE_RANGE } from './settingsSlice';
-import { useSetting } from './useSetting';
 import { AppText } from '@/components/AppText';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { useAppDispatch } from '@/store/hooks';
 import { MIN_TOUCH_TARGET, spacing, useColors } from '@/theme';
+
+import { settingsChanged, TEXT_SCALE_RANGE } from './settingsSlice';
+import { useSetting } from './useSetting';
 
 // The slider counts in percent, because steps of 0.05 add up to more than the maximum.
 function convertToPercent(scale: number): number {

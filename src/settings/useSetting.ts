@@ -1,5 +1,6 @@
-import type { Settings } from './settingsSlice';
 import { useAppSelector } from '@/store/hooks';
+
+import type { Settings } from './settingsSlice';
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useAppSelector((state) => state.settings[name]);

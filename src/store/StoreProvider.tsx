@@ -4,13 +4,14 @@ import { Provider } from 'react-redux';
 import { type Persistor, persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 
+import { type AppDependencies, useDependencies } from '@/dependencies';
+import { loadVocab } from '@/vocab/storage/loadVocab';
+
 import { type AppStore, createAppStore } from './createAppStore';
 import { useAppDispatch } from './hooks';
 import { quarantineSlice } from './persistSlice';
 import { SliceRecovery } from './SliceRecovery';
 import { useWriteFailureToast } from './WriteFailureBanner';
-import { type AppDependencies, useDependencies } from '@/dependencies';
-import { loadVocab } from '@/vocab/storage/loadVocab';
 
 interface StoreAttempt {
   index: number;

@@ -1,13 +1,14 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
-import type { AppThunk, RootState } from './createAppStore';
-import { useAppDispatch, useAppSelector } from './hooks';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { useShowToast } from '@/components/Toast';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import type { AppThunk, RootState } from './createAppStore';
+import { useAppDispatch, useAppSelector } from './hooks';
 
 function selectHasFailedWrite(state: RootState): boolean {
   return state.storageStatus.hasFailedWrite;

@@ -9,14 +9,15 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import type { KeyValueStorage } from './keyValueStorage';
-import { createRetryingWriter, type RetryingWriter } from './retryingWriter';
-import { createRootReducer } from './rootReducer';
-import { writeFailureChanged } from './storageStatusSlice';
 import type { AppDependencies } from '@/dependencies';
 import { addVocabEffects } from '@/vocab/storage/effects';
 import { SnapshotRepository } from '@/vocab/storage/SnapshotRepository';
 import { WordRepository } from '@/vocab/storage/WordRepository';
+
+import type { KeyValueStorage } from './keyValueStorage';
+import { createRetryingWriter, type RetryingWriter } from './retryingWriter';
+import { createRootReducer } from './rootReducer';
+import { writeFailureChanged } from './storageStatusSlice';
 
 /** The extra argument of thunks and effects. */
 interface StoreServices extends AppDependencies {

@@ -1,4 +1,3 @@
-import { deleteLocalData } from './deleteLocalData';
 import type { TextChunks } from '@/device/files';
 import { createFakeStorage } from '@/testing/fakeStorage';
 import { flushStorage, launchStore } from '@/testing/launchStore';
@@ -6,6 +5,8 @@ import { createMemoryFiles } from '@/testing/memoryFiles';
 import { buildSliceEntry } from '@/testing/sliceEntries';
 import { buildSavedWord, buildWordEntries } from '@/testing/wordFactories';
 import { selectVocabStatus, selectWords } from '@/vocab/selectors';
+
+import { deleteLocalData } from './deleteLocalData';
 
 const WORD_ENTRIES = buildWordEntries([buildSavedWord()]);
 

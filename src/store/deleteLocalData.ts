@@ -1,8 +1,9 @@
 import { KEY_PREFIX } from 'redux-persist';
 
+import { waitForVocabLoad } from '@/vocab/storage/loadVocab';
+
 import { localDataDeleted } from './actions';
 import type { AppThunk } from './createAppStore';
-import { waitForVocabLoad } from '@/vocab/storage/loadVocab';
 
 const ENTITLEMENT_KEY = `${KEY_PREFIX}entitlement`;
 const DEVELOPMENT_KEY_PREFIX = 'development:';

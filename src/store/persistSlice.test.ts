@@ -2,12 +2,13 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { z } from 'zod';
 
-import type { Migration } from './migrations';
-import { persistSlice } from './persistSlice';
 import { settingsChanged } from '@/settings/settingsSlice';
 import { createFakeStorage, type FakeStorage } from '@/testing/fakeStorage';
 import { flushStorage, launchStore } from '@/testing/launchStore';
 import { buildSliceEntry } from '@/testing/sliceEntries';
+
+import type { Migration } from './migrations';
+import { persistSlice } from './persistSlice';
 
 const [SETTINGS_KEY, STORED_SETTINGS] = buildSliceEntry('settings', { dailyGoal: 50 });
 

@@ -1,7 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
-import { persistSlice, type SliceStorage } from './persistSlice';
-import { storageStatusSlice } from './storageStatusSlice';
 import { accountSlice, accountStateSchema } from '@/account/accountSlice';
 import { progressSchema, progressSlice } from '@/catalog/progressSlice';
 import { layoutSlice, layoutStateSchema } from '@/player/layout/layoutSlice';
@@ -9,6 +7,9 @@ import { settingsSchema, settingsSlice } from '@/settings/settingsSlice';
 import { entitlementSchema } from '@/subscription/entitlement';
 import { entitlementSlice } from '@/subscription/entitlementSlice';
 import { reduceVocab } from '@/vocab/vocabSlice';
+
+import { persistSlice, type SliceStorage } from './persistSlice';
+import { storageStatusSlice } from './storageStatusSlice';
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it
 export function createRootReducer(storage: SliceStorage) {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useIsBillingBusy, useRestore } from './usePurchases';
 import { ListRow } from '@/components/ListRow';
 import { useShowToast } from '@/components/Toast';
 import { useColors } from '@/theme';
+
+import { useIsBillingBusy, useRestore } from './usePurchases';
 
 export function RestoreRow(): ReactNode {
   const colors = useColors();

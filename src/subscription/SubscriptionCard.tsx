@@ -2,9 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { describeEntitlement, formatPlanTitle } from './describeEntitlement';
-import { CONFIRM_SUBSCRIPTION_MESSAGE } from './messages';
-import { useEntitlementStatus } from './useEntitlement';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,6 +9,10 @@ import { TextLink } from '@/components/TextLink';
 import { useAppSelector } from '@/store/hooks';
 import { createThemedStyles, MIN_TOUCH_TARGET } from '@/theme';
 import { useNow } from '@/vocab/useNow';
+
+import { describeEntitlement, formatPlanTitle } from './describeEntitlement';
+import { CONFIRM_SUBSCRIPTION_MESSAGE } from './messages';
+import { useEntitlementStatus } from './useEntitlement';
 
 const MANAGE_URL =
   Platform.OS === 'ios'

@@ -1,5 +1,6 @@
-import { describeEntitlement } from './describeEntitlement';
 import { buildEntitlement, TEST_NOW } from '@/testing/factories';
+
+import { describeEntitlement } from './describeEntitlement';
 
 test.each([
   [{ inTrial: true, expiresAt: '2027-01-16T08:00:00Z' }, 'Free trial ends 16 January'],

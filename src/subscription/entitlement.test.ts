@@ -1,5 +1,6 @@
-import { getEntitlementStatus } from './entitlement';
 import { buildEntitlement } from '@/testing/factories';
+
+import { getEntitlementStatus } from './entitlement';
 
 const entitlement = buildEntitlement({ checkedAt: '2027-01-09T08:00:00.000Z' });
 

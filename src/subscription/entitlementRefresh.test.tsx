@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { SLOW_CALL_DURATION_MS } from '../../dev/fakes/fakeBilling';
 import { advanceTime, returnToForeground } from '@/testing/device';
 import { buildEntitlement } from '@/testing/factories';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { restartApp } from '@/testing/restartApp';
 import { answerCard, startReview } from '@/testing/review';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { SLOW_CALL_DURATION_MS } from '../../dev/fakes/fakeBilling';
 
 test('acceptance 7: after the subscription expires, a review session runs normally', async () => {
   const words = [buildSavedWord({ thai: 'กาแฟ' }), buildSavedWord({ thai: 'เย็น' })];

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { type Entitlement, type EntitlementStatus, getEntitlementStatus } from './entitlement';
-import { entitlementReceived } from './entitlementSlice';
 import { REQUEST_TIMEOUT_MS } from '@/api/useApiClient';
 import { withTimeout } from '@/api/withTimeout';
 import { subscribeToForeground } from '@/device/foreground';
 import type { AppThunk } from '@/store/createAppStore';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { type Entitlement, type EntitlementStatus, getEntitlementStatus } from './entitlement';
+import { entitlementReceived } from './entitlementSlice';
 
 /** The prefix of every query that calls Billing. */
 export const BILLING_QUERY_KEY = ['billing'];

@@ -1,7 +1,8 @@
-import type { EntitlementStatus } from './entitlement';
-import { useEntitlementRefresh, useEntitlementStatus } from './useEntitlement';
 import type { Lesson } from '@/api/types';
 import { useIsOnline } from '@/device/connectivity';
+
+import type { EntitlementStatus } from './entitlement';
+import { useEntitlementRefresh, useEntitlementStatus } from './useEntitlement';
 
 type LessonAccess = 'granted' | 'checking' | 'needsConnection' | 'needsSubscription';
 

@@ -1,13 +1,14 @@
 // The callbacks of these mutations run even if the caller unmounts before the store replies.
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useShowToast } from '@/components/Toast';
+import { useDependencies } from '@/dependencies';
+import { useAppDispatch } from '@/store/hooks';
+
 import { type Billing, hasBillingErrorCode, type PlanId } from './billing';
 import type { Entitlement } from './entitlement';
 import { entitlementReceived } from './entitlementSlice';
 import { describeBillingError } from './messages';
-import { useShowToast } from '@/components/Toast';
-import { useDependencies } from '@/dependencies';
-import { useAppDispatch } from '@/store/hooks';
 
 const BILLING_MUTATION_KEY = ['billing'];
 

@@ -1,12 +1,13 @@
 import { act } from '@testing-library/react-native';
 
-import { type BillingSwitches, createFakeBilling } from '../../dev/fakes/fakeBilling';
-import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
-import { createFakeVideoDependencies } from './fakeVideoHost';
-import { createMemoryFiles } from './memoryFiles';
 import type { TokenStorage } from '@/account/tokenStorage';
 import type { AppDependencies } from '@/dependencies';
 import type { Connectivity } from '@/device/connectivity';
+
+import { createFakeVideoDependencies } from './fakeVideoHost';
+import { createMemoryFiles } from './memoryFiles';
+import { type BillingSwitches, createFakeBilling } from '../../dev/fakes/fakeBilling';
+import { createSimulatedSpeech } from '../../dev/fakes/simulatedSpeech';
 
 function createFakeConnectivity() {
   const listeners = new Set<(isOnline: boolean) => void>();

@@ -1,8 +1,9 @@
 import axios, { AxiosError } from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 
-import { buildTranscript } from './factories';
 import type { Lesson, Transcript } from '@/api/types';
+
+import { buildTranscript } from './factories';
 
 interface FakeServer {
   /** Add or replace handlers here. `http.history` lists the requests. */

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
-import { buildFakeApiScript, type PlayerFault } from '../../dev/fakes/player/fakeIframeApi';
-import { type HeadlessPage, openHeadlessPage } from '../../dev/fakes/player/headlessPage';
 import type { BuildPlayerApiScript } from '@/player/video/playerPage';
 import type { PageWebViewProps } from '@/player/video/webViewTypes';
+
+import { buildFakeApiScript, type PlayerFault } from '../../dev/fakes/player/fakeIframeApi';
+import { type HeadlessPage, openHeadlessPage } from '../../dev/fakes/player/headlessPage';
 
 /** A WebView stand-in that runs the production player page against the fake IFrame API. */
 export function createFakeVideoDependencies(fault: PlayerFault = 'none') {

@@ -1,11 +1,12 @@
 import { persistStore } from 'redux-persist';
 
-import { createFakeDependencies } from './fakeDependencies';
-import type { FakeStorage } from './fakeStorage';
-import { createMemoryFiles } from './memoryFiles';
 import type { Files } from '@/device/files';
 import { createAppStore } from '@/store/createAppStore';
 import { loadVocab } from '@/vocab/storage/loadVocab';
+
+import { createFakeDependencies } from './fakeDependencies';
+import type { FakeStorage } from './fakeStorage';
+import { createMemoryFiles } from './memoryFiles';
 
 const FLUSH_DURATION_MS = 100;
 

@@ -1,12 +1,13 @@
 // The playback controller without React, alone or with the real page and bridge.
-import { buildFakeApiScript, type PlayerFault } from '../../dev/fakes/player/fakeIframeApi';
-import { openHeadlessPage } from '../../dev/fakes/player/headlessPage';
-import { buildTranscript } from './factories';
 import { createPlaybackController } from '@/player/playback/createPlaybackController';
 import type { PlaybackSnapshot } from '@/player/playback/snapshot';
 import type { PlaybackLine, PlaybackOptions } from '@/player/playback/types';
 import { buildPlayerPage } from '@/player/video/playerPage';
 import { createVideoBridge } from '@/player/video/videoBridge';
+
+import { buildTranscript } from './factories';
+import { buildFakeApiScript, type PlayerFault } from '../../dev/fakes/player/fakeIframeApi';
+import { openHeadlessPage } from '../../dev/fakes/player/headlessPage';
 
 export const PLAYER_STATE_CODES = { ended: 0, playing: 1, paused: 2, cued: 5 };
 

@@ -4,17 +4,18 @@ import { createRef, type Ref, useImperativeHandle } from 'react';
 import { Linking } from 'react-native';
 import { useStore } from 'react-redux';
 
+import type { Lesson, Transcript } from '@/api/types';
+import { App } from '@/App';
+import { type Settings, settingsChanged } from '@/settings/settingsSlice';
+import type { AppStore } from '@/store/createAppStore';
+import type { SavedWord } from '@/vocab/savedWord';
+
 import { advanceTime } from './device';
 import { buildEntitlement, buildLesson } from './factories';
 import { createFakeDependencies, type FakeDependencies } from './fakeDependencies';
 import { startFakeServer } from './fakeServer';
 import { buildSliceEntry } from './sliceEntries';
 import { buildWordEntries } from './wordFactories';
-import type { Lesson, Transcript } from '@/api/types';
-import { App } from '@/App';
-import { type Settings, settingsChanged } from '@/settings/settingsSlice';
-import type { AppStore } from '@/store/createAppStore';
-import type { SavedWord } from '@/vocab/savedWord';
 
 const SETTLE_DURATION_MS = 1;
 

@@ -1,6 +1,7 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
+
 import { advanceTime } from './device';
 import { pressControl } from './renderApp';
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 
 /** The label includes the due count, if any card is due. */
 export const REVIEW_TAB_LABEL = /^Review(,|$)/;

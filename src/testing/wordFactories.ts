@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { TEST_NOW } from './factories';
 import { splitSyllables } from '@/pronunciation/paiboon';
 import type { StorageEntry } from '@/store/keyValueStorage';
 import type { ReviewLog, SavedWord } from '@/vocab/savedWord';
 import { createWordKey, serialiseWord } from '@/vocab/storage/wordRecords';
+
+import { TEST_NOW } from './factories';
 
 export function buildReviewLog(overrides: Partial<ReviewLog> = {}): ReviewLog {
   const { reviewedAt = TEST_NOW.toISOString() } = overrides;

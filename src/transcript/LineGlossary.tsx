@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { LineWordsProps } from './lines/LineWords';
-import { selectIsEnglishHidden } from './transcriptSlice';
-import { useTranscriptSelector } from './TranscriptStore';
-import { usePressWord } from './usePressWord';
 import { AppText } from '@/components/AppText';
 import { PressableSurface } from '@/components/PressableSurface';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import type { LineWordsProps } from './lines/LineWords';
+import { selectIsEnglishHidden } from './transcriptSlice';
+import { useTranscriptSelector } from './TranscriptStore';
+import { usePressWord } from './usePressWord';
 
 const MAX_THREE_COLUMN_SCALE = 1.15;
 

@@ -2,15 +2,16 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { TranscriptLine } from '@/api/types';
+import { Button } from '@/components/Button';
+import { usePlaybackSelector } from '@/player/PlaybackContext';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+
 import type { LineWordsProps } from './lines/LineWords';
 import { TranscriptRow } from './lines/TranscriptRow';
 import { useFollowPlayback } from './lines/useFollowPlayback';
 import { SkeletonRow } from './TranscriptSkeleton';
 import { usePressWord } from './usePressWord';
-import type { TranscriptLine } from '@/api/types';
-import { Button } from '@/components/Button';
-import { usePlaybackSelector } from '@/player/PlaybackContext';
-import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 
 interface TranscriptListProps extends Pick<LineWordsProps, 'lemmasById' | 'scale'> {
   lines: TranscriptLine[];

@@ -8,8 +8,9 @@ import {
   type ReactReduxContextValue,
 } from 'react-redux';
 
-import { transcriptSlice, type TranscriptViewState } from './transcriptSlice';
 import { useSetting } from '@/settings/useSetting';
+
+import { transcriptSlice, type TranscriptViewState } from './transcriptSlice';
 
 const TranscriptStoreContext = createContext<ReactReduxContextValue | null>(null);
 

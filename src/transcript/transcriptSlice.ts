@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isSamePosition } from './selection/selectionRules';
 import type { WordSource } from '@/vocab/saveWords';
+
+import { isSamePosition } from './selection/selectionRules';
 
 type Sheet = { kind: 'word'; word: WordSource } | { kind: 'options' };
 

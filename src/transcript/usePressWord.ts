@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
 
-import { MAX_SELECTED_WORD_COUNT, toggleSelectedWord } from './selection/selectionRules';
-import { selectionChanged, sheetChanged } from './transcriptSlice';
-import { useTranscriptStore } from './TranscriptStore';
 import { useShowToast } from '@/components/Toast';
 import { usePlayback } from '@/player/PlaybackContext';
 import type { WordSource } from '@/vocab/saveWords';
+
+import { MAX_SELECTED_WORD_COUNT, toggleSelectedWord } from './selection/selectionRules';
+import { selectionChanged, sheetChanged } from './transcriptSlice';
+import { useTranscriptStore } from './TranscriptStore';
 
 /** Returns a stable handler that opens the Word sheet or, in Select mode, toggles the word. */
 export function usePressWord(): (word: WordSource) => void {

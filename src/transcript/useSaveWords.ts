@@ -1,10 +1,11 @@
-import { lemmasSaved } from './transcriptSlice';
-import { useTranscriptDispatch } from './TranscriptStore';
 import { useShowToast } from '@/components/Toast';
 import { playLightHaptic } from '@/device/haptics';
 import { useAppDispatch } from '@/store/hooks';
 import { VOCAB_UNAVAILABLE_MESSAGE } from '@/vocab/messages';
 import { type SaveResult, saveWords, type WordSource } from '@/vocab/saveWords';
+
+import { lemmasSaved } from './transcriptSlice';
+import { useTranscriptDispatch } from './TranscriptStore';
 
 /** The returned function shows a failure itself, and then resolves to null. */
 export function useSaveWords(): (words: WordSource[]) => Promise<SaveResult | null> {

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Sense } from './listSenses';
-import { SenseList } from './SenseList';
 import { AppText } from '@/components/AppText';
 import { SectionLabel } from '@/components/SectionLabel';
 import { spacing } from '@/theme';
+
+import type { Sense } from './listSenses';
+import { SenseList } from './SenseList';
 
 interface DefinitionProps {
   /** The first sense is the headline. */

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { wordDeleted } from './actions';
-import type { SavedWord } from './savedWord';
-import { WordSummary } from './WordSummary';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { useShowToast } from '@/components/Toast';
 import { useAppDispatch } from '@/store/hooks';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { wordDeleted } from './actions';
+import type { SavedWord } from './savedWord';
+import { WordSummary } from './WordSummary';
 
 interface DeleteWordDialogProps {
   word: SavedWord;

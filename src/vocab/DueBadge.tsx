@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { Badge } from '@/components/Badge';
+
 import { formatDueDate } from './dueDates';
 import type { SavedWord } from './savedWord';
-import { Badge } from '@/components/Badge';
 
 export function formatWordStatus(word: SavedWord, now: Date): string {
   return word.status === 'known' ? 'Known' : formatDueDate(word.dueAt, now);

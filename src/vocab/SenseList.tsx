@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { Sense } from './listSenses';
 import { AppText } from '@/components/AppText';
+
+import type { Sense } from './listSenses';
 
 interface SenseListProps {
   senses: Sense[];

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { VocabRecovery } from './storage/VocabRecovery';
 import { Skeleton } from '@/components/Skeleton';
 import { useAppSelector } from '@/store/hooks';
 import { WriteFailureBanner } from '@/store/WriteFailureBanner';
 import { radii, spacing } from '@/theme';
+
+import { VocabRecovery } from './storage/VocabRecovery';
 
 const DEFAULT_SKELETON = [180, 72, 200].map((height) => (
   <Skeleton key={height} height={height} borderRadius={radii.card} />

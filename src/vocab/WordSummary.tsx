@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { SavedWord } from './savedWord';
 import { AppText } from '@/components/AppText';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { spacing, useIsShortWindow } from '@/theme';
+
+import type { SavedWord } from './savedWord';
 
 interface WordSummaryProps {
   word: Pick<SavedWord, 'thai' | 'romanisation' | 'meaning'>;

@@ -5,8 +5,9 @@ import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { AGAIN_DELAY_MINUTES } from './savedWord';
 import { formatCount } from '@/components/formatCount';
+
+import { AGAIN_DELAY_MINUTES } from './savedWord';
 
 const TIME_OF_DAY_LIMIT_HOURS = 24;
 const RELATIVE_DATE_LIMIT_DAYS = 14;

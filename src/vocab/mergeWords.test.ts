@@ -1,5 +1,6 @@
-import { mergeWord, mergeWords } from './mergeWords';
 import { buildReviewLogs, buildSavedWord } from '@/testing/wordFactories';
+
+import { mergeWord, mergeWords } from './mergeWords';
 
 const [firstLog, secondLog, thirdLog] = buildReviewLogs(3);
 

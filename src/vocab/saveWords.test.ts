@@ -1,9 +1,10 @@
-import { saveWords } from './saveWords';
-import { selectWord, selectWords } from './selectors';
 import { buildTranscript } from '@/testing/factories';
 import { createFakeStorage } from '@/testing/fakeStorage';
 import { flushStorage, launchStore } from '@/testing/launchStore';
 import { buildSavedWord, buildWordEntries } from '@/testing/wordFactories';
+
+import { saveWords } from './saveWords';
+import { selectWord, selectWords } from './selectors';
 
 const { lemmas, lines } = buildTranscript();
 

@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { Lemma, Token, TranscriptLine } from '@/api/types';
+import type { AppThunk } from '@/store/createAppStore';
+
 import { wordsSaved } from './actions';
 import { listSenses } from './listSenses';
 import type { SavedWord } from './savedWord';
 import { selectIsLemmaSaved } from './selectors';
 import { waitForVocabLoad } from './storage/loadVocab';
-import type { Lemma, Token, TranscriptLine } from '@/api/types';
-import type { AppThunk } from '@/store/createAppStore';
 
 const INITIAL_EASE = 2.5;
 

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { RootState } from '@/store/createAppStore';
+
 import type { SavedWord } from './savedWord';
 import type { LoadState, WordsByLemmaId } from './vocabSlice';
-import type { RootState } from '@/store/createAppStore';
 
 export function selectVocabStatus(state: RootState): LoadState['status'] {
   return state.vocab.loadState.status;

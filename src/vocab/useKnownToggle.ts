@@ -1,9 +1,10 @@
-import { wordMarkedKnown, wordReturnedToReview } from './actions';
-import type { SavedWord } from './savedWord';
 import type { IconName } from '@/components/Icon';
 import { useShowToast } from '@/components/Toast';
 import { playLightHaptic } from '@/device/haptics';
 import { useAppDispatch } from '@/store/hooks';
+
+import { wordMarkedKnown, wordReturnedToReview } from './actions';
+import type { SavedWord } from './savedWord';
 
 export interface KnownToggle {
   label: string;

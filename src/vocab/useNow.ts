@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { selectWordsByLemmaId } from './selectors';
 import { subscribeToForeground } from '@/device/foreground';
 import { useAppStore } from '@/store/hooks';
+
+import { selectWordsByLemmaId } from './selectors';
 
 const TICK_INTERVAL_MS = 15_000;
 

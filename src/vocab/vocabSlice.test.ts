@@ -1,5 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { buildReviewLogs, buildSavedWord } from '@/testing/wordFactories';
+
 import {
   gradeUndone,
   noteChanged,
@@ -9,7 +11,6 @@ import {
   wordsSaved,
 } from './actions';
 import { reduceVocab } from './vocabSlice';
-import { buildReviewLogs, buildSavedWord } from '@/testing/wordFactories';
 
 const word = buildSavedWord({ ease: 2.2, intervalDays: 7.5, reps: 3, logs: buildReviewLogs(3) });
 const { lemmaId } = word;

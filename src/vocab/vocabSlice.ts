@@ -1,6 +1,8 @@
 // These are plain reducers because createSlice would traverse and freeze every log on load.
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { localDataDeleted } from '@/store/actions';
+
 import {
   gradeUndone,
   type LoadFailure,
@@ -17,7 +19,6 @@ import {
 } from './actions';
 import { compareStrings } from './compareStrings';
 import { getSchedule, MAX_NOTE_LENGTH, type SavedWord } from './savedWord';
-import { localDataDeleted } from '@/store/actions';
 
 /** Oldest first. Unlike an object, a Map keeps its order and accepts any key, such as `__proto__`. */
 export type WordsByLemmaId = ReadonlyMap<string, SavedWord>;

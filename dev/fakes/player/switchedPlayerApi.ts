@@ -1,8 +1,8 @@
 import { type BuildPlayerApiScript, buildYouTubeApiScript } from '@/player/video/playerPage';
 
-import { getSwitches } from '../../panel/switches';
 import { buildFakeApiScript } from './fakeIframeApi';
 import { FAKE_PLAYER_INTERFACE } from './fakePlayerInterface';
+import { getSwitches } from '../../panel/switches';
 
 const YOUTUBE_ID_LENGTH = 11;
 

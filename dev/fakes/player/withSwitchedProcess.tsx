@@ -1,5 +1,6 @@
-import type { WebViewComponent } from '@/player/video/webViewTypes';
 import { useEffect, useEffectEvent } from 'react';
+
+import type { WebViewComponent } from '@/player/video/webViewTypes';
 
 import { getSwitches, subscribeToSwitches, updateSwitches } from '../../panel/switches';
 

@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { CODE_LENGTH, parseCodeInput } from './signInInput';
 import { AppText } from '@/components/AppText';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { CODE_LENGTH, parseCodeInput } from './signInInput';
 
 interface CodeFieldProps {
   code: string;

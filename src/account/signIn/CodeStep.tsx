@@ -2,13 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { signedIn } from '../accountSlice';
-import { useAccountApi } from '../useAccountApi';
-import { CodeField } from './CodeField';
-import { ResendButton } from './ResendButton';
-import { CODE_LENGTH } from './signInInput';
-import { StepIntro } from './StepIntro';
-import { type SentCode, useSendCode } from './useSendCode';
 import { describeApiError, hasApiErrorCode } from '@/api/apiErrors';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -17,6 +10,14 @@ import { useShowToast } from '@/components/Toast';
 import { useDependencies } from '@/dependencies';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@/theme';
+
+import { CodeField } from './CodeField';
+import { ResendButton } from './ResendButton';
+import { CODE_LENGTH } from './signInInput';
+import { StepIntro } from './StepIntro';
+import { type SentCode, useSendCode } from './useSendCode';
+import { signedIn } from '../accountSlice';
+import { useAccountApi } from '../useAccountApi';
 
 interface CodeStepProps {
   sentCode: SentCode;

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { emailSchema } from './signInInput';
-import { StepIntro } from './StepIntro';
-import { type SentCode, useSendCode } from './useSendCode';
 import { describeApiError, hasApiErrorCode } from '@/api/apiErrors';
 import { Button } from '@/components/Button';
 import { LegalLinks } from '@/components/LegalLinks';
 import { TextField } from '@/components/TextField';
+
+import { emailSchema } from './signInInput';
+import { StepIntro } from './StepIntro';
+import { type SentCode, useSendCode } from './useSendCode';
 
 interface EmailStepProps {
   email: string;

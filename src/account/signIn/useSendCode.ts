@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useAccountApi } from '../useAccountApi';
 import type { CodeSent } from '@/api/types';
+
+import { useAccountApi } from '../useAccountApi';
 
 export interface SentCode {
   email: string;

@@ -2,9 +2,10 @@
 // Its content can be downloaded again, so a failed read is a cache miss and a failed write is ignored.
 import type { z } from 'zod';
 
-import { catalogSchema, lemmaIdsSchema, transcriptSchema } from './schemas';
 import type { Lesson, Transcript } from '@/api/types';
 import type { Files } from '@/device/files';
+
+import { catalogSchema, lemmaIdsSchema, transcriptSchema } from './schemas';
 
 const FORMAT_VERSION = 1;
 const CACHE_DIRECTORY = `catalog/v${FORMAT_VERSION}`;

@@ -1,5 +1,6 @@
-import { catalogSchema, transcriptSchema } from './schemas';
 import { buildLesson, buildTranscript } from '@/testing/factories';
+
+import { catalogSchema, transcriptSchema } from './schemas';
 
 test('an unknown lesson field from a newer server is dropped', () => {
   expect(catalogSchema.parse([{ ...buildLesson(), dialect: 'isan' }])).toEqual([buildLesson()]);

@@ -1,9 +1,10 @@
 // These validate both replies and cache files. z.object drops the fields that a newer server adds.
 import { z } from 'zod';
 
-import { LEVELS } from '../levels';
 import type { Lemma, Lesson, Token, Transcript, TranscriptLine } from '@/api/types';
 import { TONES } from '@/pronunciation/tones';
+
+import { LEVELS } from '../levels';
 
 // A lesson ID is used as a file name and in a URL path.
 const lessonIdSchema = z.string().regex(/^[\w-]+$/);

@@ -1,14 +1,15 @@
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { LEVEL_LABELS, LEVELS } from '../levels';
-import { CatalogList } from './CatalogList';
-import { CatalogSkeleton } from './CatalogSkeleton';
 import type { Lesson, Level } from '@/api/types';
 import { Button } from '@/components/Button';
 import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
 import { spacing } from '@/theme';
+
+import { CatalogList } from './CatalogList';
+import { CatalogSkeleton } from './CatalogSkeleton';
+import { LEVEL_LABELS, LEVELS } from '../levels';
 
 type LevelFilter = Level | 'all';
 

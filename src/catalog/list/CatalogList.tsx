@@ -3,16 +3,17 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import type { Lesson } from '@/api/types';
+import { AppText } from '@/components/AppText';
+import { formatCount } from '@/components/formatCount';
+import { spacing, useColors } from '@/theme';
+
 import { LEVEL_LABELS } from '../levels';
 import { buildCatalogRows, type CatalogRow } from './catalogRows';
 import { ContinueCard } from './ContinueCard';
 import { GridRow } from './GridRow';
 import { LessonCard } from './LessonCard';
 import { type GridLayout, useGridLayout } from './useGridLayout';
-import type { Lesson } from '@/api/types';
-import { AppText } from '@/components/AppText';
-import { formatCount } from '@/components/formatCount';
-import { spacing, useColors } from '@/theme';
 
 function renderRow(row: CatalogRow, { columnCount, hasVerticalCards }: GridLayout): ReactElement {
   if (row.type === 'heading') {

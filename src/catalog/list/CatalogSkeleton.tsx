@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GridRow } from './GridRow';
-import { useGridLayout } from './useGridLayout';
 import { Card } from '@/components/Card';
 import { Skeleton } from '@/components/Skeleton';
 import { radii, spacing } from '@/theme';
+
+import { GridRow } from './GridRow';
+import { useGridLayout } from './useGridLayout';
 
 const ROW_COUNT = 7;
 

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectLatestResumePoint } from '../progressSlice';
-import { LessonCover } from './LessonCover';
 import type { Lesson } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -12,6 +10,9 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useAppSelector } from '@/store/hooks';
 import { spacing, useIsWideWindow } from '@/theme';
+
+import { LessonCover } from './LessonCover';
+import { selectLatestResumePoint } from '../progressSlice';
 
 /** The most recently played of `lessons` that is still in progress, if there is one. */
 export function ContinueCard({ lessons }: { lessons: Lesson[] }): ReactNode {

@@ -2,10 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { listLessonFacts } from '../lessonFacts';
-import { selectIsLessonCompleted } from '../progressSlice';
-import { useSavedPercent } from '../useSavedPercent';
-import { LessonCover } from './LessonCover';
 import type { Lesson } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -16,6 +12,11 @@ import { useAppSelector } from '@/store/hooks';
 import { useEntitlementStatus } from '@/subscription/useEntitlement';
 import { isLessonLocked } from '@/subscription/useLessonAccess';
 import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+
+import { LessonCover } from './LessonCover';
+import { listLessonFacts } from '../lessonFacts';
+import { selectIsLessonCompleted } from '../progressSlice';
+import { useSavedPercent } from '../useSavedPercent';
 
 interface LessonCardProps {
   lesson: Lesson;

@@ -1,5 +1,6 @@
-import { buildCatalogRows } from './catalogRows';
 import { buildLesson } from '@/testing/factories';
+
+import { buildCatalogRows } from './catalogRows';
 
 test('lessons are grouped from Beginner to Advanced, without empty levels', () => {
   const lessons = [buildLesson({ id: 'farm', level: 'advanced' }), buildLesson({ id: 'cafe' })];

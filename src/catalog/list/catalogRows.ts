@@ -1,5 +1,6 @@
-import { LEVELS } from '../levels';
 import type { Lesson, Level } from '@/api/types';
+
+import { LEVELS } from '../levels';
 
 export type CatalogRow =
   | { type: 'heading'; key: string; level: Level; lessonCount: number }

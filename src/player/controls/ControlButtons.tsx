@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import type { Control } from './useControls';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableSurface } from '@/components/PressableSurface';
@@ -13,6 +12,8 @@ import {
   shadows,
   spacing,
 } from '@/theme';
+
+import type { Control } from './useControls';
 
 const PLAY_BUTTON_SIZE = 56;
 const LARGE_BUTTON_HEIGHT = 68;

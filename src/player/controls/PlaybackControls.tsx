@@ -1,8 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { CompactButton, LargeButton, PlayButton } from './ControlButtons';
-import { type Control, type ControlName, useControls } from './useControls';
 import {
   createThemedStyles,
   MIN_TOUCH_TARGET,
@@ -11,6 +9,9 @@ import {
   spacing,
   useIsShortWindow,
 } from '@/theme';
+
+import { CompactButton, LargeButton, PlayButton } from './ControlButtons';
+import { type Control, type ControlName, useControls } from './useControls';
 
 const DOCK_WIDTH = 68;
 const DOCK_HEIGHT = 400;

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import type { PlaybackSnapshot } from '../playback/snapshot';
-import { usePlaybackSelector } from '../PlaybackContext';
-import { TurnCountdown } from './TurnCountdown';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { useAnnouncement } from '@/device/useAnnouncement';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, radii, spacing, useIsWideWindow, useIsShortWindow } from '@/theme';
+
+import { TurnCountdown } from './TurnCountdown';
+import type { PlaybackSnapshot } from '../playback/snapshot';
+import { usePlaybackSelector } from '../PlaybackContext';
 
 const SIZES = {
   compact: { minHeight: 30, iconSize: 16, countdownSize: 26, titleScale: 0.8, detailScale: 0.8 },

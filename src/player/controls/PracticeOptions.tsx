@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatRate, PLAYBACK_RATES } from './playbackRates';
 import { AppText } from '@/components/AppText';
 import { ChipGroup } from '@/components/ChipGroup';
 import { Icon, type IconName } from '@/components/Icon';
@@ -13,6 +12,8 @@ import { type Settings, settingsChanged } from '@/settings/settingsSlice';
 import { useSetting } from '@/settings/useSetting';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@/theme';
+
+import { formatRate, PLAYBACK_RATES } from './playbackRates';
 
 const RATE_OPTIONS = PLAYBACK_RATES.map((value) => ({ value, label: formatRate(value) }));
 const REPEAT_OPTIONS = ([1, 2, 3] as const).map((value) => ({ value, label: String(value) }));

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { ShadowingTurn } from '../playback/types';
 import { AppText } from '@/components/AppText';
 import { formatCount } from '@/components/formatCount';
 import { useColors } from '@/theme';
+
+import type { ShadowingTurn } from '../playback/types';
 
 const TICK_INTERVAL_MS = 50;
 const RING = { cx: 18, cy: 18, r: 16, strokeWidth: 3, fill: 'none' };

@@ -1,10 +1,11 @@
-import { usePlayback, usePlaybackSelector } from '../PlaybackContext';
-import { formatRate, getNextRate } from './playbackRates';
 import type { IconName } from '@/components/Icon';
 import type { PressableSurfaceProps } from '@/components/PressableSurface';
 import { settingsChanged } from '@/settings/settingsSlice';
 import { useSetting } from '@/settings/useSetting';
 import { useAppDispatch } from '@/store/hooks';
+
+import { formatRate, getNextRate } from './playbackRates';
+import { usePlayback, usePlaybackSelector } from '../PlaybackContext';
 
 export type ControlName = 'replay' | 'loop' | 'previous' | 'play' | 'next' | 'slow' | 'more';
 

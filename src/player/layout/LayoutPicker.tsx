@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Layout } from './layoutRules';
-import type { LessonLayout } from './useLessonLayout';
 import { ChipGroup } from '@/components/ChipGroup';
 import { SectionLabel } from '@/components/SectionLabel';
+
+import type { Layout } from './layoutRules';
+import type { LessonLayout } from './useLessonLayout';
 
 const LAYOUT_LABELS: Record<Layout, string> = {
   portrait: 'Portrait',

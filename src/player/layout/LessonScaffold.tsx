@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import { createThemedStyles, radii } from '@/theme';
+
 import type { Frame } from './frames';
 import type { LessonLayout } from './useLessonLayout';
-import { createThemedStyles, radii } from '@/theme';
 
 interface LessonScaffoldProps {
   lessonLayout: LessonLayout;

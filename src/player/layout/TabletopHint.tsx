@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { tabletopHintSeen } from './layoutSlice';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { tabletopHintSeen } from './layoutSlice';
 
 /** Points out the Tabletop toggle until the learner dismisses the hint or chooses a layout. */
 export function TabletopHint({ isTabletop }: { isTabletop: boolean }): ReactNode {

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
+import { buildDisplayMetrics } from '@/testing/displayMetrics';
+
 import { computeFrames, type Frame, type LessonFrames } from './frames';
 import { listAvailableLayouts } from './layoutRules';
 import type { Size } from './posture';
-import { buildDisplayMetrics } from '@/testing/displayMetrics';
 
 const INSETS = { top: 24, right: 16, bottom: 20, left: 8 };
 

@@ -1,9 +1,10 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { MIN_PLAYER_SIZE } from '../video/playerSize';
+import { spacing } from '@/theme';
+
 import type { Layout } from './layoutRules';
 import type { Size } from './posture';
-import { spacing } from '@/theme';
+import { MIN_PLAYER_SIZE } from '../video/playerSize';
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
 const MAX_STACKED_VIDEO_HEIGHT_RATIO = 0.36;

@@ -1,5 +1,6 @@
-import { listAvailableLayouts, resolveLayout } from './layoutRules';
 import { buildDisplayMetrics } from '@/testing/displayMetrics';
+
+import { listAvailableLayouts, resolveLayout } from './layoutRules';
 
 const UNFOLDED_SCREEN = { width: 829, height: 690 };
 

@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { localDataDeleted } from '@/store/actions';
+
 import { type Layout, LAYOUTS } from './layoutRules';
 import type { Posture } from './posture';
-import { localDataDeleted } from '@/store/actions';
 
 export const layoutStateSchema = z.object({
   hasBeenUnfolded: z.boolean(),

@@ -1,12 +1,13 @@
 import { Dimensions, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
 import { computeFrames, type LessonFrames } from './frames';
 import { getHandheldLayout, type Layout, listAvailableLayouts, resolveLayout } from './layoutRules';
 import { layoutChosen } from './layoutSlice';
 import { type DisplayMetrics, getPosture, isUnfoldedSize } from './posture';
 import { useDeviceOrientation } from './useDeviceOrientation';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 export interface LessonLayout {
   layout: Layout;

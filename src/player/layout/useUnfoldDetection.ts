@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
 
+import { useAppDispatch } from '@/store/hooks';
+
 import { deviceUnfolded } from './layoutSlice';
 import { isUnfoldedSize } from './posture';
-import { useAppDispatch } from '@/store/hooks';
 
 /** Records that the device unfolds, since some cover screens have an ordinary phone's shape. */
 export function useUnfoldDetection(): void {

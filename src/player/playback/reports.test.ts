@@ -1,5 +1,6 @@
-import type { PlayerState } from './types';
 import { buildLines, createTestController, loadTestVideo } from '@/testing/playbackHarness';
+
+import type { PlayerState } from './types';
 
 /** A controller whose engine only records commands, so that a test supplies every report. */
 function attachScriptedVideo(setup?: Parameters<typeof createTestController>[0]) {

@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { usePlaybackSelector } from '../PlaybackContext';
-import { PlayerWebView, type PlayerWebViewProps } from './PlayerWebView';
 import { AppText } from '@/components/AppText';
 import { useIsForeground } from '@/device/foreground';
 import { spacing, useColors } from '@/theme';
+
+import { PlayerWebView, type PlayerWebViewProps } from './PlayerWebView';
+import { usePlaybackSelector } from '../PlaybackContext';
 
 const LOAD_TIMEOUT_MS = 15_000;
 

@@ -1,14 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import type { Lesson } from '@/api/types';
+import { useDependencies } from '@/dependencies';
+import { createThemedStyles } from '@/theme';
+
 import { usePlayback } from '../PlaybackContext';
 import { handleLoadRequest, openPlayerLink } from './playerLinks';
 import { buildPlayerPage, PLAYER_ORIGIN } from './playerPage';
 import { createVideoBridge, type VideoBridge, type VideoFailure } from './videoBridge';
 import type { WebViewHandle } from './webViewTypes';
-import type { Lesson } from '@/api/types';
-import { useDependencies } from '@/dependencies';
-import { createThemedStyles } from '@/theme';
 
 // A URL outside the whitelist would go to Linking without reaching handleLoadRequest.
 const ORIGIN_WHITELIST = ['*'];

@@ -1,12 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { PlayerFault } from '../../../dev/fakes/player/fakeIframeApi';
 import { advanceTime, setAppState } from '@/testing/device';
 import { buildTranscript } from '@/testing/factories';
 import { createFakeVideoDependencies } from '@/testing/fakeVideoHost';
 import { renderLesson } from '@/testing/lesson';
 import { PLAYER_STATE_CODES } from '@/testing/playbackHarness';
 import { pressControl } from '@/testing/renderApp';
+
+import type { PlayerFault } from '../../../dev/fakes/player/fakeIframeApi';
 
 const OFFLINE_MESSAGE = 'Video needs an internet connection';
 const LOAD_FAILED_MESSAGE = 'The video didn’t load';

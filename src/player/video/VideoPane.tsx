@@ -1,16 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { PaneButton, PaneIcon, PaneMessage } from '../PaneMessage';
-import { VoicePane } from '../voice/VoicePane';
-import { EmbeddedPlayer } from './EmbeddedPlayer';
-import { MIN_PLAYER_SIZE } from './playerSize';
-import type { VideoFailure } from './videoBridge';
 import type { Lesson } from '@/api/types';
 import type { IconName } from '@/components/Icon';
 import { useIsOnline } from '@/device/connectivity';
 import { useAnnouncement } from '@/device/useAnnouncement';
 import { createThemedStyles } from '@/theme';
+
+import { EmbeddedPlayer } from './EmbeddedPlayer';
+import { MIN_PLAYER_SIZE } from './playerSize';
+import type { VideoFailure } from './videoBridge';
+import { PaneButton, PaneIcon, PaneMessage } from '../PaneMessage';
+import { VoicePane } from '../voice/VoicePane';
 
 const PROBLEM_MESSAGES: Record<VideoFailure | 'offline', { icon: IconName; title: string }> = {
   offline: { icon: 'cloud-offline-outline', title: 'Video needs an internet connection' },

@@ -1,9 +1,10 @@
+import { buildLesson } from '@/testing/factories';
+import { loadTestVideo, PLAYER_STATE_CODES } from '@/testing/playbackHarness';
+
+import { buildPlayerPage, buildYouTubeApiScript, PLAYER_ORIGIN } from './playerPage';
 import appConfig from '../../../app.config';
 import { buildFakeApiScript } from '../../../dev/fakes/player/fakeIframeApi';
 import { openHeadlessPage } from '../../../dev/fakes/player/headlessPage';
-import { buildPlayerPage, buildYouTubeApiScript, PLAYER_ORIGIN } from './playerPage';
-import { buildLesson } from '@/testing/factories';
-import { loadTestVideo, PLAYER_STATE_CODES } from '@/testing/playbackHarness';
 
 function getPlayerOptions(videoId: string) {
   const apiScript = buildFakeApiScript(20, 'none');

@@ -1,13 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { useShowToast } from '@/components/Toast';
+import { useDependencies } from '@/dependencies';
+import { NO_THAI_VOICE_MESSAGE, SPEECH_FAILED_MESSAGE } from '@/pronunciation/speechMessages';
+
 import { PaneButton, PaneMessage } from '../PaneMessage';
 import type { PlaybackSnapshot } from '../playback/snapshot';
 import { usePlayback, usePlaybackSelector } from '../PlaybackContext';
 import { connectVoice } from './connectVoice';
 import { Waveform } from './Waveform';
-import { useShowToast } from '@/components/Toast';
-import { useDependencies } from '@/dependencies';
-import { NO_THAI_VOICE_MESSAGE, SPEECH_FAILED_MESSAGE } from '@/pronunciation/speechMessages';
 
 interface VoicePaneProps {
   /** Whether closing leads to the video, not to the message that it cannot play. */

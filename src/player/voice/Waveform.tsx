@@ -8,8 +8,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { PANE_GRAPHIC_SIZE } from '../PaneMessage';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
+
+import { PANE_GRAPHIC_SIZE } from '../PaneMessage';
 
 const BAR_HEIGHTS = [12, 22, 34, 24, 40, 48, 30, 42, 26, 34, 20, 12];
 const BAR_PERIODS_MS = [320, 440, 380, 520, 290];

@@ -1,6 +1,7 @@
-import { createSimulatedSpeech } from '../../../dev/fakes/simulatedSpeech';
-import { connectVoice } from './connectVoice';
 import { createTestController } from '@/testing/playbackHarness';
+
+import { connectVoice } from './connectVoice';
+import { createSimulatedSpeech } from '../../../dev/fakes/simulatedSpeech';
 
 function startVoice(setup?: Parameters<typeof createTestController>[0]) {
   const testController = createTestController(setup);

@@ -1,7 +1,8 @@
+import type { Speech, SpeechOutcome } from '@/pronunciation/speech';
+
 import type { PlaybackController } from '../playback/createPlaybackController';
 import { findLineIndex, getLine } from '../playback/timeline';
 import type { EngineCommand } from '../playback/types';
-import type { Speech, SpeechOutcome } from '@/pronunciation/speech';
 
 /** The silence before and after each utterance, which keeps lines apart. */
 const SILENCE_MS = 250;

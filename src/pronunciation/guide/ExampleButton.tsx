@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { useSpeakThai } from '../useSpeakThai';
-import type { ExampleWord } from './guideContent';
 import { Icon } from '@/components/Icon';
 import { PressableSurface } from '@/components/PressableSurface';
+
+import { useSpeakThai } from '../useSpeakThai';
+import type { ExampleWord } from './guideContent';
 
 interface ExampleButtonProps {
   word: ExampleWord;

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ThaiText } from '@/components/ThaiText';
+import { createThemedStyles, radii, spacing } from '@/theme';
+
 import { getTone } from '../paiboon';
 import { Romanisation } from '../Romanisation';
 import { ToneContour } from '../ToneContour';
 import { TONE_LABELS } from '../tones';
 import { ExampleButton } from './ExampleButton';
 import { type ExampleWord, MINIMAL_SETS } from './guideContent';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { ThaiText } from '@/components/ThaiText';
-import { createThemedStyles, radii, spacing } from '@/theme';
 
 function WordTile({ word }: { word: ExampleWord }): ReactNode {
   const styles = useStyles();

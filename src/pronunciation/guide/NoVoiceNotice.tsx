@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { NO_THAI_VOICE_MESSAGE } from '../speechMessages';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { NO_THAI_VOICE_MESSAGE } from '../speechMessages';
 
 export function NoVoiceNotice(): ReactNode {
   const styles = useStyles();

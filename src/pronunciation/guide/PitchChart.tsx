@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { buildContourPath } from '../contours';
-import { TONES } from '../tones';
 import type { Tone } from '@/api/types';
 import { SectionLabel } from '@/components/SectionLabel';
 import { createThemedStyles, radii, spacing, useColors } from '@/theme';
+
+import { buildContourPath } from '../contours';
+import { TONES } from '../tones';
 
 const CHART_WIDTH = 260;
 const CHART_HEIGHT = 120;

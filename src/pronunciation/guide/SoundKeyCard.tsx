@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Romanisation } from '../Romanisation';
-import { ExampleButton } from './ExampleButton';
-import type { Sound } from './guideContent';
 import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
 import { ThaiText } from '@/components/ThaiText';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+
+import { ExampleButton } from './ExampleButton';
+import type { Sound } from './guideContent';
+import { Romanisation } from '../Romanisation';
 
 interface SoundKeyCardProps {
   title: string;

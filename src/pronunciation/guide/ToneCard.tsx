@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Romanisation } from '../Romanisation';
-import { SpeakButton } from '../SpeakButton';
-import { TONE_LABELS } from '../tones';
-import { TONE_GUIDE } from './guideContent';
-import { PitchChart } from './PitchChart';
 import type { Tone } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { ThaiText } from '@/components/ThaiText';
 import { spacing } from '@/theme';
+
+import { TONE_GUIDE } from './guideContent';
+import { PitchChart } from './PitchChart';
+import { Romanisation } from '../Romanisation';
+import { SpeakButton } from '../SpeakButton';
+import { TONE_LABELS } from '../tones';
 
 export function ToneCard({ tone }: { tone: Tone }): ReactNode {
   const { mark, description, example } = TONE_GUIDE[tone];

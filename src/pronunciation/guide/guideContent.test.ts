@@ -1,7 +1,8 @@
+import { readDictionaryRows } from '@/testing/coreDictionary';
+
 import { getTone, removeToneMarks } from '../paiboon';
 import { TONES } from '../tones';
 import { CONSONANTS, MINIMAL_SETS, TONE_GUIDE, VOWELS } from './guideContent';
-import { readDictionaryRows } from '@/testing/coreDictionary';
 
 const dictionaryRows = readDictionaryRows();
 const sounds = [...VOWELS, ...CONSONANTS];

@@ -2,11 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ToneContour } from '../ToneContour';
-import { TONE_LABELS } from '../tones';
-import { type Answer, type Confusion, findConfusions, isCorrect } from './practiceRules';
-import { PractisedWordList } from './PractisedWordList';
-import { ToneScoresCard } from './ToneScoresCard';
 import { AppText } from '@/components/AppText';
 import { Column, Columns } from '@/components/Columns';
 import { formatCount } from '@/components/formatCount';
@@ -16,6 +11,12 @@ import { PressableSurface } from '@/components/PressableSurface';
 import { ResultCard } from '@/components/ResultCard';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { spacing } from '@/theme';
+
+import { type Answer, type Confusion, findConfusions, isCorrect } from './practiceRules';
+import { PractisedWordList } from './PractisedWordList';
+import { ToneScoresCard } from './ToneScoresCard';
+import { ToneContour } from '../ToneContour';
+import { TONE_LABELS } from '../tones';
 
 function ConfusionRow({ tones: [firstTone, secondTone], count }: Confusion): ReactNode {
   const navigation = useNavigation();

@@ -1,9 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { ToneButtons } from '../ToneButtons';
-import { PracticeResult } from './PracticeResult';
-import { type Answer, isComplete, pickQuestions, type PracticeWord } from './practiceRules';
-import { QuestionCard } from './QuestionCard';
 import type { Tone } from '@/api/types';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ProgressHeader } from '@/components/ProgressHeader';
@@ -11,6 +7,11 @@ import { ResultActions } from '@/components/ResultActions';
 import { Screen } from '@/components/Screen';
 import { StepButton } from '@/components/StepButton';
 import { playLightHaptic } from '@/device/haptics';
+
+import { PracticeResult } from './PracticeResult';
+import { type Answer, isComplete, pickQuestions, type PracticeWord } from './practiceRules';
+import { QuestionCard } from './QuestionCard';
+import { ToneButtons } from '../ToneButtons';
 
 export function PracticeRound({ words }: { words: readonly PracticeWord[] }): ReactNode {
   const [questions, setQuestions] = useState(() => pickQuestions(words, Math.random));

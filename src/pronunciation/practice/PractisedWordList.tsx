@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SpeakButton } from '../SpeakButton';
-import { getSpokenSpelling } from '../spokenSpelling';
-import { type Answer, isCorrect } from './practiceRules';
 import { Icon } from '@/components/Icon';
 import { ListColumns } from '@/components/ListColumns';
 import { spacing } from '@/theme';
 import { WordSummary } from '@/vocab/WordSummary';
+
+import { type Answer, isCorrect } from './practiceRules';
+import { SpeakButton } from '../SpeakButton';
+import { getSpokenSpelling } from '../spokenSpelling';
 
 /** Each word of a round once, marked wrong if any of its answers was. */
 export function PractisedWordList({ answers }: { answers: Answer[] }): ReactNode {

@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { ScrollCard } from '@/components/ScrollCard';
+import { useAnnouncement } from '@/device/useAnnouncement';
+import { useSetting } from '@/settings/useSetting';
+import { spacing, useIsShortWindow, useIsWideWindow } from '@/theme';
+
 import { Headword } from '../Headword';
 import { splitSyllables } from '../paiboon';
 import { SpeakButton } from '../SpeakButton';
@@ -10,11 +16,6 @@ import { useSpeakThai } from '../useSpeakThai';
 import { type Answer, isComplete, isCorrect } from './practiceRules';
 import { SyllableFeedback } from './SyllableFeedback';
 import { SyllableSlots } from './SyllableSlots';
-import { AppText } from '@/components/AppText';
-import { ScrollCard } from '@/components/ScrollCard';
-import { useAnnouncement } from '@/device/useAnnouncement';
-import { useSetting } from '@/settings/useSetting';
-import { spacing, useIsShortWindow, useIsWideWindow } from '@/theme';
 
 interface QuestionCardProps {
   answer: Answer;

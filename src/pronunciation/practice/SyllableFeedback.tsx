@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { PressableSurface } from '@/components/PressableSurface';
+import { durationsMs } from '@/theme';
+
 import { splitSyllables } from '../paiboon';
 import { ToneContour } from '../ToneContour';
 import { TONE_LABELS } from '../tones';
 import type { Answer } from './practiceRules';
 import { useTileStyles } from './useTileStyles';
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { PressableSurface } from '@/components/PressableSurface';
-import { durationsMs } from '@/theme';
 
 /** The correct tone of each syllable, and the learner's choice where it differs. */
 export function SyllableFeedback({ answer, scale }: { answer: Answer; scale: number }): ReactNode {

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { PressableSurface } from '@/components/PressableSurface';
+
 import { removeToneMarks, splitSyllables } from '../paiboon';
 import { ToneContour } from '../ToneContour';
 import { TONE_LABELS } from '../tones';
 import type { Answer } from './practiceRules';
 import { useTileStyles } from './useTileStyles';
-import { AppText } from '@/components/AppText';
-import { PressableSurface } from '@/components/PressableSurface';
 
 interface SyllableSlotsProps {
   answer: Answer;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ToneContour } from '../ToneContour';
-import { TONE_LABELS, TONES } from '../tones';
-import { type Answer, scoreTone } from './practiceRules';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { spacing } from '@/theme';
+
+import { ToneContour } from '../ToneContour';
+import { TONE_LABELS, TONES } from '../tones';
+import { type Answer, scoreTone } from './practiceRules';
 
 export function ToneScoresCard({ answers }: { answers: Answer[] }): ReactNode {
   return (

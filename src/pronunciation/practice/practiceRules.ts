@@ -1,6 +1,7 @@
+import type { Tone } from '@/api/types';
+
 import { splitSyllables } from '../paiboon';
 import { TONES } from '../tones';
-import type { Tone } from '@/api/types';
 
 const QUESTION_COUNT = 10;
 const MAX_CONFUSION_COUNT = 3;

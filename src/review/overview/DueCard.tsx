@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findDueWords } from '../dueWords';
-import { describeNextReview } from '../messages';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -14,6 +12,9 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { useSetting } from '@/settings/useSetting';
 import { spacing } from '@/theme';
 import type { SavedWord } from '@/vocab/savedWord';
+
+import { findDueWords } from '../dueWords';
+import { describeNextReview } from '../messages';
 
 interface DueCardProps {
   words: readonly SavedWord[];

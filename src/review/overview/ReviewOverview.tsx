@@ -2,11 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CountTiles } from '../CountTiles';
-import { ReviewCalendar } from '../ReviewCalendar';
-import { getStatistics } from '../statistics';
-import { DueCard } from './DueCard';
-import { ForecastCard } from './ForecastCard';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -14,6 +9,12 @@ import { useAppSelector } from '@/store/hooks';
 import { spacing, useIsWideWindow } from '@/theme';
 import { selectWords, selectWordsByLemmaId } from '@/vocab/selectors';
 import { useNow } from '@/vocab/useNow';
+
+import { DueCard } from './DueCard';
+import { ForecastCard } from './ForecastCard';
+import { CountTiles } from '../CountTiles';
+import { ReviewCalendar } from '../ReviewCalendar';
+import { getStatistics } from '../statistics';
 
 function ToneLinks(): ReactNode {
   const navigation = useNavigation();

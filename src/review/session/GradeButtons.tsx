@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getNextIntervalDays } from '../scheduleReview';
 import { AppText } from '@/components/AppText';
 import { ChoiceButton } from '@/components/ChoiceButton';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { spacing } from '@/theme';
 import { formatInterval } from '@/vocab/dueDates';
 import { type Grade, GRADE_COLORS, GRADE_LABELS, GRADES, type Schedule } from '@/vocab/savedWord';
+
+import { getNextIntervalDays } from '../scheduleReview';
 
 interface GradeButtonsProps {
   schedule: Schedule;

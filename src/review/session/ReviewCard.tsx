@@ -1,13 +1,14 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Pressable, type ScrollView, View } from 'react-native';
 
-import { CardBack } from './CardBack';
-import { CardFront } from './CardFront';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ScrollCard } from '@/components/ScrollCard';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, spacing, useIsWideWindow } from '@/theme';
 import type { SavedWord } from '@/vocab/savedWord';
+
+import { CardBack } from './CardBack';
+import { CardFront } from './CardFront';
 
 /** Enough for the meaning at the largest text size. */
 const MIN_VISIBLE_BACK_HEIGHT = 160;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ResultActions } from '@/components/ResultActions';
+import { StepButton } from '@/components/StepButton';
+
 import { useDueCount } from '../useDueCount';
 import { GradeButtons } from './GradeButtons';
 import type { ReviewSession } from './useReviewSession';
-import { ResultActions } from '@/components/ResultActions';
-import { StepButton } from '@/components/StepButton';
 
 function SummaryActions({ onRestart }: { onRestart: () => void }): ReactNode {
   const hasDueCards = useDueCount() > 0;

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CountTiles } from '../CountTiles';
-import { findDueWords } from '../dueWords';
-import type { GradedCard } from '../grading';
-import { describeNextReview } from '../messages';
 import { AppText } from '@/components/AppText';
 import { formatCount } from '@/components/formatCount';
 import { ListColumns } from '@/components/ListColumns';
@@ -17,6 +13,11 @@ import { GRADE_COLORS, GRADE_LABELS, GRADES } from '@/vocab/savedWord';
 import { selectWords } from '@/vocab/selectors';
 import { useNow } from '@/vocab/useNow';
 import { WordSummary } from '@/vocab/WordSummary';
+
+import { CountTiles } from '../CountTiles';
+import { findDueWords } from '../dueWords';
+import type { GradedCard } from '../grading';
+import { describeNextReview } from '../messages';
 
 function GradedCardRow({ word, log }: GradedCard): ReactNode {
   return (

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { buildQueue } from '../dueWords';
-import { type GradedCard, gradeWord, undoGrade } from '../grading';
 import { playLightHaptic } from '@/device/haptics';
 import { useSetting } from '@/settings/useSetting';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { Grade, SavedWord } from '@/vocab/savedWord';
 import { selectWords, selectWordsByLemmaId } from '@/vocab/selectors';
+
+import { buildQueue } from '../dueWords';
+import { type GradedCard, gradeWord, undoGrade } from '../grading';
 
 export interface ReviewSession {
   /** The first is the current card. Empty when the session has ended. */

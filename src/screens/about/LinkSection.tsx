@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { AboutLink } from './credits';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { useOpenUrl } from '@/components/useOpenUrl';
+
+import type { AboutLink } from './credits';
 
 export function LinkSection({ title, links }: { title: string; links: AboutLink[] }): ReactNode {
   const openUrl = useOpenUrl();

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useOpenLesson } from './LessonContext';
-import { LessonControls } from './LessonControls';
-import { LinePosition } from './LinePosition';
 import { LEVEL_LABELS } from '@/catalog/levels';
 import { SectionLabel } from '@/components/SectionLabel';
 import { usePlaybackSelector } from '@/player/PlaybackContext';
 import { spacing } from '@/theme';
 import { LineGlossary } from '@/transcript/LineGlossary';
+
+import { useOpenLesson } from './LessonContext';
+import { LessonControls } from './LessonControls';
+import { LinePosition } from './LinePosition';
 
 const MIN_HEIGHT_FOR_GLOSSARY = 200;
 

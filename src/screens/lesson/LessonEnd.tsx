@@ -2,9 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CreatorCredit } from './CreatorCredit';
-import { findNextPart } from './findNextPart';
-import { useOpenLesson } from './LessonContext';
 import type { Lesson } from '@/api/types';
 import { useLessons } from '@/catalog/useLessons';
 import { AppText } from '@/components/AppText';
@@ -21,6 +18,10 @@ import { spacing } from '@/theme';
 import { useTranscriptSelector } from '@/transcript/TranscriptStore';
 import type { SavedWord } from '@/vocab/savedWord';
 import { selectWordsByLemmaId } from '@/vocab/selectors';
+
+import { CreatorCredit } from './CreatorCredit';
+import { findNextPart } from './findNextPart';
+import { useOpenLesson } from './LessonContext';
 
 function isNewWord(word: SavedWord | undefined): boolean {
   return word?.status === 'review' && word.logs.length === 0;

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenLesson } from './LessonContext';
-import { LinePosition } from './LinePosition';
 import { AppText } from '@/components/AppText';
 import { BackButton } from '@/components/BackButton';
 import { Chip } from '@/components/Chip';
@@ -11,6 +9,9 @@ import { spacing } from '@/theme';
 import { useSelectMode } from '@/transcript/selection/useSelectMode';
 import { focusToggled, sheetChanged } from '@/transcript/transcriptSlice';
 import { useTranscriptDispatch, useTranscriptSelector } from '@/transcript/TranscriptStore';
+
+import { useOpenLesson } from './LessonContext';
+import { LinePosition } from './LinePosition';
 
 const MIN_WIDTH_FOR_ICONS_AND_LABELS = 380;
 // Two lines fill the header at this scale.

@@ -1,10 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { LessonContext } from './LessonContext';
-import { LessonDetails } from './LessonDetails';
-import { LessonHeader } from './LessonHeader';
-import { type ProgressCallbacks, ProgressReporter } from './ProgressReporter';
-import { StudyPane } from './StudyPane';
 import type { Lesson, Transcript } from '@/api/types';
 import { LessonScaffold } from '@/player/layout/LessonScaffold';
 import { TabletopKeepAwake } from '@/player/layout/TabletopKeepAwake';
@@ -13,6 +8,12 @@ import { PlaybackContext } from '@/player/PlaybackContext';
 import { usePlaybackController } from '@/player/usePlaybackController';
 import { VideoPane } from '@/player/video/VideoPane';
 import { TranscriptStoreProvider } from '@/transcript/TranscriptStore';
+
+import { LessonContext } from './LessonContext';
+import { LessonDetails } from './LessonDetails';
+import { LessonHeader } from './LessonHeader';
+import { type ProgressCallbacks, ProgressReporter } from './ProgressReporter';
+import { StudyPane } from './StudyPane';
 
 export interface LessonPlayerProps extends ProgressCallbacks {
   lesson: Lesson;

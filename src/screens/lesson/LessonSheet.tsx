@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useOpenLesson } from './LessonContext';
-import { OptionsSheet } from './OptionsSheet';
 import { usePlayback } from '@/player/PlaybackContext';
 import { selectIsSelecting, sheetChanged } from '@/transcript/transcriptSlice';
 import { useTranscriptDispatch, useTranscriptSelector } from '@/transcript/TranscriptStore';
 import { WordSheet } from '@/transcript/words/WordSheet';
+
+import { useOpenLesson } from './LessonContext';
+import { OptionsSheet } from './OptionsSheet';
 
 /** The open sheet, if there is one. */
 export function LessonSheet(): ReactNode {

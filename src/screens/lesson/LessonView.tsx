@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
-import { UnreachableLesson, WithdrawnLesson } from './LessonNotice';
-import { LessonPlayer, type LessonPlayerProps } from './LessonPlayer';
 import type { Transcript } from '@/api/types';
 import { useTranscript } from '@/catalog/useTranscript';
 import { StackHeader } from '@/components/StackHeader';
 import { LessonScaffold } from '@/player/layout/LessonScaffold';
 import { useLessonLayout } from '@/player/layout/useLessonLayout';
 import { TranscriptSkeleton } from '@/transcript/TranscriptSkeleton';
+
+import { UnreachableLesson, WithdrawnLesson } from './LessonNotice';
+import { LessonPlayer, type LessonPlayerProps } from './LessonPlayer';
 
 type LessonViewProps = Omit<LessonPlayerProps, 'transcript' | 'lessonLayout'>;
 

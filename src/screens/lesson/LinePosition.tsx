@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenLesson } from './LessonContext';
 import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
 import { usePlaybackSelector } from '@/player/PlaybackContext';
 import { spacing } from '@/theme';
+
+import { useOpenLesson } from './LessonContext';
 
 export function LinePosition({ hasProgressBar }: { hasProgressBar: boolean }): ReactNode {
   const lineCount = useOpenLesson().lines.length;

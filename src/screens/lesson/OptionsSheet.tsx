@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CreatorCredit } from './CreatorCredit';
-import { useOpenLesson } from './LessonContext';
 import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -13,6 +11,9 @@ import { LayoutPicker } from '@/player/layout/LayoutPicker';
 import { settingsChanged } from '@/settings/settingsSlice';
 import { useSetting } from '@/settings/useSetting';
 import { useAppDispatch } from '@/store/hooks';
+
+import { CreatorCredit } from './CreatorCredit';
+import { useOpenLesson } from './LessonContext';
 
 const SHEET_HEIGHT = 500;
 const TITLE = 'Lesson options';

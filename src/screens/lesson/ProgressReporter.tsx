@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useOpenLesson } from './LessonContext';
 import { usePlaybackSelector } from '@/player/PlaybackContext';
+
+import { useOpenLesson } from './LessonContext';
 
 export interface ProgressCallbacks {
   /** Called when a line becomes active. `startMs` is the start of that line. */

@@ -2,10 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOpenLesson } from './LessonContext';
-import { LessonControls } from './LessonControls';
-import { LessonEnd } from './LessonEnd';
-import { LessonSheet } from './LessonSheet';
 import { ToastOutlet } from '@/components/Toast';
 import { PlaybackStatus } from '@/player/controls/PlaybackStatus';
 import { TabletopHint } from '@/player/layout/TabletopHint';
@@ -15,6 +11,11 @@ import { SelectionBar } from '@/transcript/selection/SelectionBar';
 import { useSelectMode } from '@/transcript/selection/useSelectMode';
 import { TranscriptList } from '@/transcript/TranscriptList';
 import { useTranscriptSelector } from '@/transcript/TranscriptStore';
+
+import { useOpenLesson } from './LessonContext';
+import { LessonControls } from './LessonControls';
+import { LessonEnd } from './LessonEnd';
+import { LessonSheet } from './LessonSheet';
 
 const TABLETOP_MAGNIFICATION = 1.25;
 const MAX_TABLETOP_SCALE = 1.6;

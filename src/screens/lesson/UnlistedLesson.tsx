@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { PendingLesson, UnreachableLesson, WithdrawnLesson } from './LessonNotice';
 import { useLessons } from '@/catalog/useLessons';
+
+import { PendingLesson, UnreachableLesson, WithdrawnLesson } from './LessonNotice';
 
 const TITLE = 'Lesson';
 

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { findNextPart } from './findNextPart';
 import { buildLesson } from '@/testing/factories';
 import { advanceSeconds, pressWord, renderLesson } from '@/testing/lesson';
 import { pressControl } from '@/testing/renderApp';
 import { answerCard } from '@/testing/review';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { findNextPart } from './findNextPart';
 
 const PART_1 = buildLesson({ seriesId: 'market', part: 1 });
 const PART_3 = buildLesson({ seriesId: 'market', part: 3, id: 'boat', title: 'By boat' });

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Plan } from '../billing';
-import { formatPlanTerms } from '../planTerms';
-import type { BillingNotice } from '../usePurchases';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import { LegalLinks } from '@/components/LegalLinks';
 import { spacing } from '@/theme';
+
+import type { Plan } from '../billing';
+import { formatPlanTerms } from '../planTerms';
+import type { BillingNotice } from '../usePurchases';
 
 interface CheckoutProps {
   /** Undefined until the plans have loaded. */

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { type BillingSwitches, SLOW_CALL_DURATION_MS } from '../../../dev/fakes/fakeBilling';
-import { type Billing, unavailableBilling } from '../billing';
 import { advanceTime, openDeepLink } from '@/testing/device';
 import { buildLesson } from '@/testing/factories';
 import { createFakeDependencies } from '@/testing/fakeDependencies';
 import { pressControl, renderApp } from '@/testing/renderApp';
+
+import { type BillingSwitches, SLOW_CALL_DURATION_MS } from '../../../dev/fakes/fakeBilling';
+import { type Billing, unavailableBilling } from '../billing';
 
 async function openLockedLesson(
   switches: Partial<BillingSwitches> = {},

@@ -2,6 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Lesson } from '@/api/types';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { spacing } from '@/theme';
+
 import { hasBillingErrorCode, type Plan, type PlanId } from '../billing';
 import { type BillingNotice, useIsBillingBusy, usePurchase, useRestore } from '../usePurchases';
 import { Checkout } from './Checkout';
@@ -9,11 +15,6 @@ import { FreeVideoLink } from './FreeVideoLink';
 import { PaywallLayout } from './PaywallLayout';
 import { PlanPicker } from './PlanPicker';
 import { usePlans } from './usePlans';
-import type { Lesson } from '@/api/types';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { spacing } from '@/theme';
 
 /** A purchase only changes the entitlement. The screen that renders the Paywall reacts to that. */
 export function Paywall({ requestedLesson }: { requestedLesson?: Lesson }): ReactNode {

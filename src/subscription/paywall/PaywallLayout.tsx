@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Benefits } from './Benefits';
-import { TranscriptSample } from './TranscriptSample';
 import { AppText } from '@/components/AppText';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionLabel } from '@/components/SectionLabel';
 import { READABLE_WIDTH, spacing, useIsWideWindow } from '@/theme';
+
+import { Benefits } from './Benefits';
+import { TranscriptSample } from './TranscriptSample';
 
 /** In a shorter window, benefits above the plans would push Subscribe out of view. */
 const TALL_WINDOW_HEIGHT = 780;

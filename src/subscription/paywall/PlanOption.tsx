@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Plan } from '../billing';
-import { formatPlanTerms, PLAN_NAMES } from '../planTerms';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableSurface } from '@/components/PressableSurface';
 import { createThemedStyles, radii, shadows, spacing } from '@/theme';
+
+import type { Plan } from '../billing';
+import { formatPlanTerms, PLAN_NAMES } from '../planTerms';
 
 export const PLAN_OPTION_HEIGHT = 76;
 

@@ -2,15 +2,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Plan, PlanId } from '../billing';
-import { describeBillingError } from '../messages';
-import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Skeleton } from '@/components/Skeleton';
 import { radii, spacing } from '@/theme';
+
+import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
+import type { Plan, PlanId } from '../billing';
+import { describeBillingError } from '../messages';
 
 interface PlanPickerProps {
   plansQuery: UseQueryResult<Plan[]>;

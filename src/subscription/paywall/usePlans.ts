@@ -1,10 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type Billing, BillingError, type Plan, type PlanId } from '../billing';
-import { BILLING_QUERY_KEY } from '../useEntitlement';
 import { REQUEST_TIMEOUT_MS } from '@/api/useApiClient';
 import { withTimeout } from '@/api/withTimeout';
 import { useDependencies } from '@/dependencies';
+
+import { type Billing, BillingError, type Plan, type PlanId } from '../billing';
+import { BILLING_QUERY_KEY } from '../useEntitlement';
 
 const PLAN_ORDER: PlanId[] = ['yearly', 'monthly'];
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { lineRevealed, selectIsEnglishHidden } from '../transcriptSlice';
-import { useTranscriptDispatch, useTranscriptSelector } from '../TranscriptStore';
 import type { TranscriptLine } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+
+import { lineRevealed, selectIsEnglishHidden } from '../transcriptSlice';
+import { useTranscriptDispatch, useTranscriptSelector } from '../TranscriptStore';
 
 interface LineEnglishProps {
   line: TranscriptLine;

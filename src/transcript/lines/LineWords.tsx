@@ -1,13 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { groupTokens } from './tokenGroups';
-import { Word } from './Word';
 import type { Lemma, Token, TranscriptLine } from '@/api/types';
 import { ThaiText } from '@/components/ThaiText';
 import { useShowToast } from '@/components/Toast';
 import { spacing } from '@/theme';
 import type { WordSource } from '@/vocab/saveWords';
+
+import { groupTokens } from './tokenGroups';
+import { Word } from './Word';
 
 export interface LineWordsProps {
   line: TranscriptLine;

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { formatTimestamp } from './formatTimestamp';
-import { LineEnglish } from './LineEnglish';
-import { LineHighlight } from './LineHighlight';
-import { LineWords, type LineWordsProps } from './LineWords';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { usePlayback, usePlaybackSelector } from '@/player/PlaybackContext';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { useSetting } from '@/settings/useSetting';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+
+import { formatTimestamp } from './formatTimestamp';
+import { LineEnglish } from './LineEnglish';
+import { LineHighlight } from './LineHighlight';
+import { LineWords, type LineWordsProps } from './LineWords';
 
 export function TranscriptRow(props: LineWordsProps): ReactNode {
   const { line, scale } = props;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
-import { selectIsSelected } from '../transcriptSlice';
-import { useTranscriptSelector } from '../TranscriptStore';
 import { ThaiText } from '@/components/ThaiText';
 import { useAppSelector } from '@/store/hooks';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
 import type { WordSource } from '@/vocab/saveWords';
 import { selectIsLemmaSaved } from '@/vocab/selectors';
+
+import { selectIsSelected } from '../transcriptSlice';
+import { useTranscriptSelector } from '../TranscriptStore';
 
 // Any wider, the gaps around a one-letter word look like the end of a phrase.
 const MIN_WORD_WIDTH = 28;

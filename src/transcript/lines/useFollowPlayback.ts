@@ -4,6 +4,9 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
+import type { TranscriptLine } from '@/api/types';
+import { usePlaybackSelector } from '@/player/PlaybackContext';
+
 import {
   getFooterOffset,
   getLineOffset,
@@ -11,8 +14,6 @@ import {
   isLineVisible,
   type LineList,
 } from './listGeometry';
-import type { TranscriptLine } from '@/api/types';
-import { usePlaybackSelector } from '@/player/PlaybackContext';
 
 const RESUME_DELAY_MS = 3000;
 const RESUME_CHECK_INTERVAL_MS = 500;

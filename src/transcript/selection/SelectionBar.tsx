@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useTranscriptSelector } from '../TranscriptStore';
-import { useSaveWords } from '../useSaveWords';
-import { countSelectedWords, formatSaveResult } from './selectionRules';
 import { Button } from '@/components/Button';
 import { formatCount } from '@/components/formatCount';
 import { IconButton } from '@/components/IconButton';
@@ -11,6 +8,10 @@ import { useShowToast } from '@/components/Toast';
 import { useBackHandler } from '@/device/useBackHandler';
 import { usePlayback, usePlaybackSelector } from '@/player/PlaybackContext';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '@/theme';
+
+import { countSelectedWords, formatSaveResult } from './selectionRules';
+import { useTranscriptSelector } from '../TranscriptStore';
+import { useSaveWords } from '../useSaveWords';
 
 interface SelectionBarProps {
   /** For layouts in which the bar replaces the playback controls. */

@@ -1,5 +1,6 @@
-import { countSelectedWords, toggleSelectedWord } from './selectionRules';
 import { buildLemma, buildTranscript } from '@/testing/factories';
+
+import { countSelectedWords, toggleSelectedWord } from './selectionRules';
 
 function buildWord(thai: string, lineIndex: number) {
   const line = { ...buildTranscript().lines[0]!, index: lineIndex };

@@ -1,6 +1,7 @@
+import { usePlayback } from '@/player/PlaybackContext';
+
 import { selectionChanged, selectIsSelecting } from '../transcriptSlice';
 import { useTranscriptDispatch, useTranscriptSelector } from '../TranscriptStore';
-import { usePlayback } from '@/player/PlaybackContext';
 
 interface SelectMode {
   isSelecting: boolean;

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranscriptSelector } from '../TranscriptStore';
-import { SheetSection } from './SheetSection';
 import type { DictionaryEntry } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { ThaiText } from '@/components/ThaiText';
 import { Romanisation } from '@/pronunciation/Romanisation';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { SenseList } from '@/vocab/SenseList';
+
+import { SheetSection } from './SheetSection';
+import { useTranscriptSelector } from '../TranscriptStore';
 
 interface DictionaryDetailsProps {
   entry: DictionaryEntry;

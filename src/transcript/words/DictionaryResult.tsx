@@ -2,12 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DictionaryDetails } from './DictionaryDetails';
 import type { DictionaryEntry } from '@/api/types';
 import { Icon } from '@/components/Icon';
 import { InlineAlert } from '@/components/InlineAlert';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/theme';
+
+import { DictionaryDetails } from './DictionaryDetails';
 
 interface DictionaryResultProps {
   query: UseQueryResult<DictionaryEntry>;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useSaveWords } from '../useSaveWords';
 import { Button } from '@/components/Button';
 import { useShowToast } from '@/components/Toast';
 import { useAppSelector } from '@/store/hooks';
 import type { WordSource } from '@/vocab/saveWords';
 import { selectIsLemmaSaved } from '@/vocab/selectors';
+
+import { useSaveWords } from '../useSaveWords';
 
 interface SaveButtonProps {
   word: WordSource;

@@ -2,13 +2,6 @@ import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { selectIsEnglishHidden } from '../transcriptSlice';
-import { useTranscriptSelector } from '../TranscriptStore';
-import { DictionaryResult } from './DictionaryResult';
-import { SaveButton } from './SaveButton';
-import { orderSenses } from './senses';
-import { SheetSection } from './SheetSection';
-import { useDictionaryEntry } from './useDictionaryEntry';
 import { Button } from '@/components/Button';
 import { PaneSheet } from '@/components/PaneSheet';
 import { usePlayback } from '@/player/PlaybackContext';
@@ -19,6 +12,14 @@ import { useSetting } from '@/settings/useSetting';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme';
 import { Definition } from '@/vocab/Definition';
 import type { WordSource } from '@/vocab/saveWords';
+
+import { DictionaryResult } from './DictionaryResult';
+import { SaveButton } from './SaveButton';
+import { orderSenses } from './senses';
+import { SheetSection } from './SheetSection';
+import { useDictionaryEntry } from './useDictionaryEntry';
+import { selectIsEnglishHidden } from '../transcriptSlice';
+import { useTranscriptSelector } from '../TranscriptStore';
 
 const FIXED_CONTENT_HEIGHT = 190;
 const SCALED_CONTENT_HEIGHT = 250;

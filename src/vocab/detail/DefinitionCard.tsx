@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Definition } from '../Definition';
-import type { SavedWord } from '../savedWord';
 import { Card } from '@/components/Card';
 import { ToneTiles } from '@/pronunciation/ToneTiles';
 import { WordHeading } from '@/pronunciation/WordHeading';
 import { spacing } from '@/theme';
+
+import { Definition } from '../Definition';
+import type { SavedWord } from '../savedWord';
 
 export function DefinitionCard({ word, scale }: { word: SavedWord; scale: number }): ReactNode {
   const otherSenses = word.senses.filter(

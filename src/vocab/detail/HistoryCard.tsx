@@ -1,15 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DueBadge } from '../DueBadge';
-import { formatInterval, formatShortDate, formatTimeOfDay } from '../dueDates';
-import { GRADE_COLORS, GRADE_LABELS, type ReviewLog, type SavedWord } from '../savedWord';
-import { useNow } from '../useNow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { formatCount } from '@/components/formatCount';
 import { ListCard } from '@/components/ListCard';
 import { spacing } from '@/theme';
+
+import { DueBadge } from '../DueBadge';
+import { formatInterval, formatShortDate, formatTimeOfDay } from '../dueDates';
+import { GRADE_COLORS, GRADE_LABELS, type ReviewLog, type SavedWord } from '../savedWord';
+import { useNow } from '../useNow';
 
 const INITIAL_LOG_COUNT = 5;
 const LOG_COUNT_INCREMENT = 50;

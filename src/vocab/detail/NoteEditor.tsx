@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { MAX_NOTE_LENGTH, type SavedWord } from '../savedWord';
-import { useNoteDraft } from './useNoteDraft';
 import { AppText } from '@/components/AppText';
 import { SectionLabel } from '@/components/SectionLabel';
 import { TextField } from '@/components/TextField';
 import { spacing } from '@/theme';
+
+import { useNoteDraft } from './useNoteDraft';
+import { MAX_NOTE_LENGTH, type SavedWord } from '../savedWord';
 
 interface NoteEditorProps {
   word: SavedWord;

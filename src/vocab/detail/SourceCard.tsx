@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { SavedWord } from '../savedWord';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SourceLine } from '@/pronunciation/SourceLine';
+
+import type { SavedWord } from '../savedWord';
 
 export function SourceCard({ word, scale }: { word: SavedWord; scale: number }): ReactNode {
   const navigation = useNavigation();

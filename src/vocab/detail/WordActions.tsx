@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+
 import { DeleteWordDialog } from '../DeleteWordDialog';
 import type { SavedWord } from '../savedWord';
 import { useKnownToggle } from '../useKnownToggle';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
 
 const STATUS_DESCRIPTIONS: Record<SavedWord['status'], string> = {
   review: 'Pauses reviews and keeps the history',

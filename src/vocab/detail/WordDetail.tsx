@@ -1,15 +1,16 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useSetting } from '@/settings/useSetting';
+import { spacing } from '@/theme';
+
 import type { SavedWord } from '../savedWord';
 import { DefinitionCard } from './DefinitionCard';
 import { HistoryCard } from './HistoryCard';
 import { NoteEditor } from './NoteEditor';
 import { SourceCard } from './SourceCard';
 import { WordActions } from './WordActions';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { useSetting } from '@/settings/useSetting';
-import { spacing } from '@/theme';
 
 interface WordDetailProps {
   word: SavedWord;

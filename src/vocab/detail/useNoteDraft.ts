@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { noteChanged } from '../actions';
-import type { SavedWord } from '../savedWord';
 import { subscribeToForeground } from '@/device/foreground';
 import { useAppDispatch } from '@/store/hooks';
+
+import { noteChanged } from '../actions';
+import type { SavedWord } from '../savedWord';
 
 const SAVE_DEBOUNCE_MS = 500;
 

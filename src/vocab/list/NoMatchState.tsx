@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { StatusFilter } from './searchWords';
-import type { WordSearch } from './useWordSearch';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+
+import type { StatusFilter } from './searchWords';
+import type { WordSearch } from './useWordSearch';
 
 const SUBJECTS: Record<StatusFilter, string> = {
   all: 'No saved words',

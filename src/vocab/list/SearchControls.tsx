@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { StatusFilter } from './searchWords';
-import type { WordSearch } from './useWordSearch';
 import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { spacing, useIsWideWindow } from '@/theme';
+
+import type { StatusFilter } from './searchWords';
+import type { WordSearch } from './useWordSearch';
 
 const MAX_QUERY_LENGTH = 100;
 const FULL_PLACEHOLDER_MIN_WIDTH = 360;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { KnownToggle } from '../useKnownToggle';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressableSurface } from '@/components/PressableSurface';
 import { createThemedStyles, spacing } from '@/theme';
+
+import type { KnownToggle } from '../useKnownToggle';
 
 interface SwipeActionProps {
   label: string;

@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useAppSelector } from '@/store/hooks';
+import { spacing, useIsWideWindow } from '@/theme';
+
 import { WordDetail } from '../detail/WordDetail';
 import type { SavedWord } from '../savedWord';
 import { selectWord } from '../selectors';
@@ -9,8 +12,6 @@ import { NoMatchState } from './NoMatchState';
 import { SearchControls } from './SearchControls';
 import { useWordSearch } from './useWordSearch';
 import { WordList } from './WordList';
-import { useAppSelector } from '@/store/hooks';
-import { spacing, useIsWideWindow } from '@/theme';
 
 /** The searchable list of saved words. A wide window shows the selected word beside it. */
 export function WordBrowser(): ReactNode {

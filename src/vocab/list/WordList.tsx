@@ -4,12 +4,13 @@ import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { spacing } from '@/theme';
+
 import { DeleteWordDialog } from '../DeleteWordDialog';
 import type { SavedWord } from '../savedWord';
 import { useNow } from '../useNow';
 import type { WordSearch } from './useWordSearch';
 import { WordRow } from './WordRow';
-import { spacing } from '@/theme';
 
 interface WordListProps {
   search: WordSearch;

@@ -3,13 +3,14 @@ import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { PressableSurface } from '@/components/PressableSurface';
+import { createThemedStyles, radii, spacing } from '@/theme';
+
 import { DueBadge, formatWordStatus } from '../DueBadge';
 import type { SavedWord } from '../savedWord';
 import { useKnownToggle } from '../useKnownToggle';
 import { WordSummary } from '../WordSummary';
 import { SwipeActions } from './SwipeActions';
-import { PressableSurface } from '@/components/PressableSurface';
-import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface WordRowProps {
   word: SavedWord;

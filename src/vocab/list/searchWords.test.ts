@@ -1,5 +1,6 @@
-import { searchWords, type StatusFilter } from './searchWords';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { searchWords, type StatusFilter } from './searchWords';
 
 const WORDS = [
   { thai: 'น้ำ', romanisation: 'náam', meaning: 'water' },

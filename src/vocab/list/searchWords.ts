@@ -1,6 +1,7 @@
+import { removeToneMarks } from '@/pronunciation/paiboon';
+
 import { mapInBatches } from '../batches';
 import type { SavedWord } from '../savedWord';
-import { removeToneMarks } from '@/pronunciation/paiboon';
 
 export type StatusFilter = SavedWord['status'] | 'all';
 

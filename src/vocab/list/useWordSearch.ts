@@ -1,9 +1,10 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
+import { useAppSelector } from '@/store/hooks';
+
 import type { SavedWord } from '../savedWord';
 import { selectWords } from '../selectors';
 import { indexWords, searchWords, type StatusFilter } from './searchWords';
-import { useAppSelector } from '@/store/hooks';
 
 export interface WordSearch {
   query: string;

@@ -1,11 +1,12 @@
-import { wordDeleted } from '../actions';
-import type { SavedWord } from '../savedWord';
-import { selectVocabStatus, selectWords } from '../selectors';
-import { recoverVocab } from './loadVocab';
 import { createFakeStorage } from '@/testing/fakeStorage';
 import { flushStorage, launchStore } from '@/testing/launchStore';
 import { createMemoryFiles } from '@/testing/memoryFiles';
 import { buildSavedWord, buildWordEntries } from '@/testing/wordFactories';
+
+import { wordDeleted } from '../actions';
+import type { SavedWord } from '../savedWord';
+import { selectVocabStatus, selectWords } from '../selectors';
+import { recoverVocab } from './loadVocab';
 
 const NEXT_DAY = new Date('2027-01-10T08:00:00Z');
 const coffee = buildSavedWord();

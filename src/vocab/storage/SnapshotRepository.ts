@@ -1,10 +1,11 @@
 import { format } from 'date-fns/format';
 
+import type { Files } from '@/device/files';
+
 import { mergeWords } from '../mergeWords';
 import type { SavedWord } from '../savedWord';
-import { parseVocabFile, serialiseVocabFile, type VocabFile } from '../transfer/vocabFile';
 import { TaskQueue } from './TaskQueue';
-import type { Files } from '@/device/files';
+import { parseVocabFile, serialiseVocabFile, type VocabFile } from '../transfer/vocabFile';
 
 const SNAPSHOT_DIRECTORY = 'snapshots';
 

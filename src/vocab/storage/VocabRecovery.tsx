@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { LoadFailure } from '../actions';
-import { formatShortDate } from '../dueDates';
-import { useNow } from '../useNow';
-import { loadVocab, recoverVocab } from './loadVocab';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { formatCount } from '@/components/formatCount';
 import { useAppDispatch } from '@/store/hooks';
+
+import type { LoadFailure } from '../actions';
+import { formatShortDate } from '../dueDates';
+import { useNow } from '../useNow';
+import { loadVocab, recoverVocab } from './loadVocab';
 
 function describeFailure({ reason, damagedCount, snapshot }: LoadFailure, now: Date): string {
   const problem = {

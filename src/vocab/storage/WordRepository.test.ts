@@ -1,8 +1,3 @@
-import { gradeUndone, wordDeleted, wordGraded, wordsImported, wordsSaved } from '../actions';
-import { mergeWords } from '../mergeWords';
-import { type SavedWord, WORD_MIGRATIONS } from '../savedWord';
-import { selectVocabStatus, selectWords } from '../selectors';
-import { recoverVocab } from './loadVocab';
 import { createFakeStorage, type FakeStorage } from '@/testing/fakeStorage';
 import { flushStorage, launchStore } from '@/testing/launchStore';
 import {
@@ -11,6 +6,12 @@ import {
   buildSavedWord,
   buildWordEntries,
 } from '@/testing/wordFactories';
+
+import { gradeUndone, wordDeleted, wordGraded, wordsImported, wordsSaved } from '../actions';
+import { mergeWords } from '../mergeWords';
+import { type SavedWord, WORD_MIGRATIONS } from '../savedWord';
+import { selectVocabStatus, selectWords } from '../selectors';
+import { recoverVocab } from './loadVocab';
 
 const MIGRATION_COUNT = WORD_MIGRATIONS.length;
 const coffee = buildSavedWord({ logs: buildReviewLogs(2) });

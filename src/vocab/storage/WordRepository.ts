@@ -1,10 +1,11 @@
+import type { KeyValueStorage, StorageEntry } from '@/store/keyValueStorage';
+
 import { splitIntoBatches } from '../batches';
 import { mergeWord } from '../mergeWords';
 import type { SavedWord } from '../savedWord';
 import type { WordsByLemmaId } from '../vocabSlice';
 import { TaskQueue } from './TaskQueue';
 import { createWordKey, readRecords, serialiseWord, WORD_KEY_PREFIX } from './wordRecords';
-import type { KeyValueStorage, StorageEntry } from '@/store/keyValueStorage';
 
 /** Present from when the learner deletes the last word until another word is written. */
 const EMPTIED_KEY = 'vocab:emptied';

@@ -1,7 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { selectVocabStatus, selectWords, selectWordsByLemmaId } from '../selectors';
 import type { AppStartListening, RootState } from '@/store/createAppStore';
+
+import { selectVocabStatus, selectWords, selectWordsByLemmaId } from '../selectors';
 
 /** Keeps the snapshot's work out of the launch and out of a run of changes. */
 const SNAPSHOT_DEBOUNCE_MS = 10_000;

@@ -1,12 +1,13 @@
 import { addListener } from '@reduxjs/toolkit';
 
+import type { AppThunk } from '@/store/createAppStore';
+
 import { type LoadFailure, vocabLoaded, vocabLoadFailed, vocabLoadStarted } from '../actions';
 import { mergeWords } from '../mergeWords';
 import { selectVocabStatus } from '../selectors';
-import type { VocabFile } from '../transfer/vocabFile';
 import type { SnapshotRepository } from './SnapshotRepository';
 import type { StoredVocab } from './WordRepository';
-import type { AppThunk } from '@/store/createAppStore';
+import type { VocabFile } from '../transfer/vocabFile';
 
 function summariseSnapshot(snapshot: VocabFile | null): LoadFailure['snapshot'] {
   return snapshot && { exportedAt: snapshot.exportedAt, wordCount: snapshot.words.length };

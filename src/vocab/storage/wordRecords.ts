@@ -1,10 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { splitIntoBatches } from '../batches';
-import { type SavedWord, savedWordSchema, WORD_MIGRATIONS } from '../savedWord';
 import type { KeyValueStorage, StorageEntry } from '@/store/keyValueStorage';
 import { getCurrentVersion, migrateValue } from '@/store/migrations';
+
+import { splitIntoBatches } from '../batches';
+import { type SavedWord, savedWordSchema, WORD_MIGRATIONS } from '../savedWord';
 
 export const WORD_KEY_PREFIX = 'word:';
 

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { serialiseVocabFile } from './vocabFile';
 import { advanceTime } from '@/testing/device';
 import { TEST_NOW } from '@/testing/factories';
 import { joinChunks } from '@/testing/memoryFiles';
 import { pressControl, renderApp } from '@/testing/renderApp';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { serialiseVocabFile } from './vocabFile';
 
 const url = 'siang://profile';
 const words = [buildSavedWord()];

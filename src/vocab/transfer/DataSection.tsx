@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { DeleteDataDialog } from './DeleteDataDialog';
-import { exportVocab } from './exportVocab';
-import { importVocab } from './importVocab';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
@@ -11,6 +8,10 @@ import { useShowToast } from '@/components/Toast';
 import type { AppThunk } from '@/store/createAppStore';
 import { useAppDispatch } from '@/store/hooks';
 import { useColors } from '@/theme';
+
+import { DeleteDataDialog } from './DeleteDataDialog';
+import { exportVocab } from './exportVocab';
+import { importVocab } from './importVocab';
 
 interface Transfer {
   label: string;

@@ -1,5 +1,6 @@
-import { serialiseAnkiFile } from './ankiFile';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { serialiseAnkiFile } from './ankiFile';
 
 test("the file has Anki's headers and a front, a back and tags for each word", () => {
   expect(serialiseAnkiFile([buildSavedWord({ note: 'Iced' })]).split('\n')).toEqual([

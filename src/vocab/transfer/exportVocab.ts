@@ -1,13 +1,14 @@
 import { format } from 'date-fns/format';
 
+import type { SharedTextFile } from '@/device/files';
+import type { AppThunk } from '@/store/createAppStore';
+
 import { VOCAB_UNAVAILABLE_MESSAGE } from '../messages';
 import type { SavedWord } from '../savedWord';
 import { selectWords } from '../selectors';
-import { waitForVocabLoad } from '../storage/loadVocab';
 import { serialiseAnkiFile } from './ankiFile';
 import { serialiseVocabFile } from './vocabFile';
-import type { SharedTextFile } from '@/device/files';
-import type { AppThunk } from '@/store/createAppStore';
+import { waitForVocabLoad } from '../storage/loadVocab';
 
 type ExportFormat = 'json' | 'anki';
 

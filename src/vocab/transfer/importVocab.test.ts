@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 
-import { GRADES, type SavedWord } from '../savedWord';
-import { selectWords } from '../selectors';
-import { exportVocab } from './exportVocab';
-import { importVocab } from './importVocab';
 import { createFakeStorage } from '@/testing/fakeStorage';
 import { launchStore } from '@/testing/launchStore';
 import { createMemoryFiles } from '@/testing/memoryFiles';
 import { buildReviewLogs, buildSavedWord, buildWordEntries } from '@/testing/wordFactories';
+
+import { GRADES, type SavedWord } from '../savedWord';
+import { selectWords } from '../selectors';
+import { exportVocab } from './exportVocab';
+import { importVocab } from './importVocab';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 40 };
 const coffee = buildSavedWord();

@@ -1,12 +1,13 @@
+import { formatCount } from '@/components/formatCount';
+import type { Files } from '@/device/files';
+import type { AppThunk } from '@/store/createAppStore';
+
 import { wordsImported } from '../actions';
 import { type MergeSummary, mergeWords } from '../mergeWords';
 import { VOCAB_UNAVAILABLE_MESSAGE } from '../messages';
 import { selectWords } from '../selectors';
-import { waitForVocabLoad } from '../storage/loadVocab';
 import { parseVocabFile, type VocabFile, VocabFileError } from './vocabFile';
-import { formatCount } from '@/components/formatCount';
-import type { Files } from '@/device/files';
-import type { AppThunk } from '@/store/createAppStore';
+import { waitForVocabLoad } from '../storage/loadVocab';
 
 const MAX_FILE_SIZE_MB = 100;
 const BYTES_PER_MB = 1_000_000;

@@ -1,7 +1,8 @@
-import { parseVocabFile, serialiseVocabFile } from './vocabFile';
 import { TEST_NOW } from '@/testing/factories';
 import { joinChunks } from '@/testing/memoryFiles';
 import { buildSavedWord } from '@/testing/wordFactories';
+
+import { parseVocabFile, serialiseVocabFile } from './vocabFile';
 
 test('a file of several batches is read back with every word', async () => {
   jest.useRealTimers();

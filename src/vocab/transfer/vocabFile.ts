@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { getCurrentVersion, migrateValue } from '@/store/migrations';
+
 import { mapInBatches, splitIntoBatches } from '../batches';
 import { type SavedWord, savedWordSchema, timestampSchema, WORD_MIGRATIONS } from '../savedWord';
-import { getCurrentVersion, migrateValue } from '@/store/migrations';
 
 const FORMAT_NAME = 'siang-vocab';
 // At three bytes a character, this and a full page of logs keep a stored value under 1 MB.
