@@ -1,5 +1,6 @@
-import type { PageWebViewProps } from '@/player/video/webViewTypes';
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+
+import type { PageWebViewProps } from '@/player/video/webViewTypes';
 
 const BRIDGE_SCRIPT = /* HTML */ `
   <script>
