@@ -31,3 +31,6 @@ RATE_LIMITS = {scope: (10_000, window_sec) for scope, (_, window_sec) in RATE_LI
 
 # The video check would ask YouTube about the sample video IDs.
 CELERY_BEAT_SCHEDULE = {}
+
+# A log line for each successful request would hide the sign-in codes that the SMTP sink prints.
+LOGGING = LOGGING | {"loggers": {"django": {"level": "WARNING"}}}
