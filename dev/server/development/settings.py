@@ -3,7 +3,7 @@
 from django.conf import global_settings
 
 from config.settings import *  # noqa: F403
-from config.settings import DATABASES, INSTALLED_APPS, MIDDLEWARE, RATE_LIMITS
+from config.settings import DATABASES, INSTALLED_APPS, LOGGING, MIDDLEWARE, RATE_LIMITS
 
 DEBUG = True
 
