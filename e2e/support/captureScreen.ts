@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { ARTIFACTS_DIRECTORY } from './environment';
 
+const THEME_SETTLE_MS = 200;
 const LAYOUT_SETTLE_MS = 400;
 
 /** Window sizes with their safe-area insets. */
@@ -64,6 +65,7 @@ export async function captureColorSchemes(
 ): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(THEME_SETTLE_MS);
     await page.screenshot({
       path: path.join(ARTIFACTS_DIRECTORY, `screenshots/${deviceName}-${colorScheme}/${name}.png`),
       style: '[aria-label="Development panel"] { display: none }',
