@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
+/** For shell commands that run in ROOT_DIRECTORY, whose own path may need quoting. */
+export const PYTHON_COMMAND = 'server/.venv/bin/python';
+export const PYTHON_PATH = path.join(ROOT_DIRECTORY, PYTHON_COMMAND);
 
 const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, '.env');
 

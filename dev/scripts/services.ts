@@ -2,9 +2,7 @@ import { spawnSync } from 'node:child_process';
 
 import { concurrently } from 'concurrently';
 
-import { type Environment, ROOT_DIRECTORY } from './environment';
-
-const PYTHON = 'server/.venv/bin/python';
+import { type Environment, PYTHON_COMMAND, ROOT_DIRECTORY } from './environment';
 
 /** Runs `command` to its end, and exits with its status if it fails. */
 export function runOrExit(command: string, environment: Environment): void {
@@ -27,10 +25,10 @@ interface ServiceOptions {
 /** Runs the app's server, the API, a Celery worker and the SMTP sink until one of them stops. */
 export function runServices({ appCommand, runserverArguments, environment }: ServiceOptions): void {
   const serverCommands = [
-    `${PYTHON} server/manage.py runserver ${runserverArguments}`,
+    `${PYTHON_COMMAND} server/manage.py runserver ${runserverArguments}`,
     // The default prefork pool crashes on macOS.
-    `${PYTHON} -m celery --app config --quiet worker --pool solo --loglevel warning`,
-    `${PYTHON} -m development.mail_sink`,
+    `${PYTHON_COMMAND} -m celery --app config --quiet worker --pool solo --loglevel warning`,
+    `${PYTHON_COMMAND} -m development.mail_sink`,
   ];
   // Only the app's server reads the keyboard.
   const commands = [appCommand, ...serverCommands.map((command) => `${command} < /dev/null`)];
